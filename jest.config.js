@@ -1,0 +1,23 @@
+// Tests that render components are named *.ui.test.js. All other tests run in plain Node.
+const ignoredPaths = ['/node_modules/', '/build/', '/dist/', '/test/e2e/'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.js'],
+      testPathIgnorePatterns: [...ignoredPaths, '\\.ui\\.test\\.js$'],
+      setupFilesAfterEnv: ['./test/failOnConsoleWarning.js'],
+    },
+    {
+      displayName: 'ui',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['**/*.ui.test.js'],
+      testPathIgnorePatterns: ignoredPaths,
+      setupFilesAfterEnv: ['./test/failOnConsoleWarning.js'],
+    },
+  ],
+};

@@ -1,0 +1,9 @@
+export const MIN_TEMPO_BPM = 30;
+export const MAX_TEMPO_BPM = 240;
+export const MAX_PHRASE_LENGTH = 16;
+export const MAX_VOLUME = 100;
+export const MAX_NAME_LENGTH = 40;
+export const MAX_TILE_COUNT = 64;
+export const MAX_TILE_UNITS = 32;
+export const MAX_PHRASE_TEXT_LENGTH = 10_000;
+export const UNDO_TIMEOUT_MS = 5000;
