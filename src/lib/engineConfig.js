@@ -30,3 +30,10 @@ export const DEFAULT_ENGINE_CONFIG = {
 export function countPulsesPerBeat({ nadai, speed }) {
   return speed === 'second' ? nadai * 2 : nadai;
 }
+
+const MAX_READABLE_PULSES_PER_SECOND = 10;
+
+/** True when syllables pass too quickly to be read one at a time. */
+export function isRecitationDense(pulsesPerBeat, tempoBpm) {
+  return (pulsesPerBeat * tempoBpm) / 60 > MAX_READABLE_PULSES_PER_SECOND;
+}

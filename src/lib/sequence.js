@@ -8,12 +8,12 @@ export function createSection(fields) {
 
 /**
  * Returns a looping sequence over `tala`; `fields` supplies `patterns`, `sections` and overrides.
- * The engine ignores `angas`, which the beat grid reads from the audible sequence.
+ * The engine ignores `tala`, which the screens read from the audible sequence.
  */
 export function createSequence(tala, fields) {
   return {
+    tala,
     gestures: tala.gestures,
-    angas: tala.angas,
     phraseMode: 'continuous',
     startOffsetPulses: 0,
     hasCountIn: false,

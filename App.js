@@ -1,0 +1,48 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ICON_FONT_FILES } from './src/components/Icon';
+import { LanguageProvider } from './src/components/LanguageProvider';
+import { OverlayHost } from './src/components/OverlayHost';
+import { FONT_FILES } from './src/constants/fonts';
+import { useEngineStatusSync } from './src/hooks/useEngineStatusSync';
+import { ServicesContext } from './src/hooks/useServices';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { createAppStore } from './src/store/createAppStore';
+
+SplashScreen.preventAutoHideAsync();
+
+function AppContent() {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
+  useEngineStatusSync();
+
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <OverlayHost>
+      <RootNavigator onReady={SplashScreen.hide} />
+    </OverlayHost>
+  );
+}
+
+/** `services` is `{ audioEngine, storage, haptics, keepAwake, share, backHandler }`. */
+export default function App({ services }) {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <LanguageProvider>
+              <StatusBar style="light" />
+              <AppContent />
+            </LanguageProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,38 @@
+/**
+ * Returns browser stand-ins for the phone's services, and a `log` of what the app asked of them.
+ * Escape is the back button, and shared text goes to the clipboard.
+ */
+export function createBrowserServices() {
+  const log = { hapticCount: 0, isKeptAwake: false, sharedTexts: [] };
+
+  const services = {
+    haptics: {
+      ImpactFeedbackStyle: { Heavy: 'heavy' },
+      async impactAsync() {
+        log.hapticCount += 1;
+      },
+    },
+    keepAwake: {
+      async activateKeepAwakeAsync() {
+        log.isKeptAwake = true;
+      },
+      async deactivateKeepAwake() {
+        log.isKeptAwake = false;
+      },
+    },
+    share: {
+      async share({ message }) {
+        log.sharedTexts.push(message);
+        await navigator.clipboard.writeText(message);
+      },
+    },
+    backHandler: {
+      addEventListener(eventName, listener) {
+        const handleKeyUp = (event) => event.key === 'Escape' && listener();
+        document.addEventListener('keyup', handleKeyUp);
+        return { remove: () => document.removeEventListener('keyup', handleKeyUp) };
+      },
+    },
+  };
+  return { services, log };
+}

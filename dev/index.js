@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { StyleSheet, View } from 'react-native';
+import App from '../App';
+import { colors } from '../src/constants/theme';
+import { createBrowserServices } from './createBrowserServices';
+import { createBrowserAudioEngine } from './engine/createBrowserAudioEngine';
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.screenBackground },
+  phone: { flex: 1, width: '100%', maxWidth: 430, maxHeight: 932 },
+});
+
+async function startPreview() {
+  const { audioEngine, device } = await createBrowserAudioEngine();
+  const browser = createBrowserServices();
+  const services = { audioEngine, storage: AsyncStorage, ...browser.services };
+
+  // The console and the end-to-end tests control and inspect the stand-ins through this global.
+  window.preview = { audioEngine, device, log: browser.log };
+
+  registerRootComponent(() => (
+    <View style={styles.page}>
+      <View style={styles.phone}>
+        <App services={services} />
+      </View>
+    </View>
+  ));
+}
+
+startPreview();

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../constants/theme';
+
+export function Card({ style, ...viewProps }) {
+  return <View style={[surfaceStyles.card, style]} {...viewProps} />;
+}
+
+const outlinedSurface = {
+  backgroundColor: colors.cardBackground,
+  borderColor: colors.outlineColor,
+  borderWidth: 1,
+};
+
+/** The outlined surfaces, for views and pressable controls alike. */
+export const surfaceStyles = StyleSheet.create({
+  card: { ...outlinedSurface, borderRadius: radii.card },
+  control: { ...outlinedSurface, borderRadius: radii.control },
+});

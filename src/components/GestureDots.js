@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../constants/theme';
+import { listAngaBeats } from '../lib/gridPages';
+
+/** A tala at a glance: a disc per clap, a ring per wave and a dot per count, divided by anga. */
+export function GestureDots({ tala }) {
+  return (
+    <View aria-hidden style={styles.angas}>
+      {listAngaBeats(tala).map((beatIndexes, angaIndex) => (
+        <View key={angaIndex} style={[styles.anga, angaIndex > 0 && styles.dividedAnga]}>
+          {beatIndexes.map((beatIndex) => (
+            <View key={beatIndex} style={[styles.dot, gestureStyles[tala.gestures[beatIndex]]]} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  angas: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  anga: { height: 14, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  dividedAnga: {
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.inactiveFill,
+  },
+  dot: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.handFill },
+});
+
+const gestureStyles = StyleSheet.create({
+  clap: { width: 12, height: 12, backgroundColor: colors.actionFill },
+  wave: {
+    width: 12,
+    height: 12,
+    borderWidth: 2,
+    borderColor: colors.phraseHighlight,
+    backgroundColor: colors.transparent,
+  },
+  none: { backgroundColor: colors.inactiveFill },
+});

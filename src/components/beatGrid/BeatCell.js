@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../constants/theme';
+import { getGestureColor } from '../../lib/gestureColor';
+import { formatSyllable } from '../../lib/labels';
+import { AppText } from '../AppText';
+import { PulseSyllable } from './PulseSyllable';
+import { CELL_HEIGHT, CELL_PADDING, getPulseMetrics, PULSE_HEIGHT } from './gridMetrics';
+
+/** One beat: its number, its gesture, and its `pulses` as syllables or ticks. */
+export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
+  const { t } = useTranslation();
+  const { markWidth, hasSyllables } = getPulseMetrics(width, pulses.length);
+
+  const renderSyllable = ({ pulseInBeat, syllable, isAccented }) => (
+    <View
+      key={pulseInBeat}
+      testID="pulse"
+      style={[styles.syllable, isAccented && styles.accentedSyllable, { width: markWidth }]}
+    >
+      <PulseSyllable
+        text={formatSyllable(t, syllable)}
+        isBold={isAccented}
+        color={isAccented ? colors.phraseHighlight : colors.bodyText}
+      />
+    </View>
+  );
+  const renderTick = ({ pulseInBeat, isAccented }) => (
+    <View
+      key={pulseInBeat}
+      testID="pulse"
+      style={[styles.tick, isAccented && styles.accentedTick, { width: markWidth }]}
+    />
+  );
+
+  return (
+    <View testID="beat" style={[styles.cell, { width, left: position.left, top: position.top }]}>
+      <View style={styles.heading}>
+        <AppText
+          variant="control"
+          weight="heavy"
+          maxFontSizeMultiplier={1}
+          color={beatIndex === 0 ? colors.actionFill : colors.titleText}
+        >
+          {beatIndex + 1}
+        </AppText>
+        <AppText
+          variant="diagram"
+          weight="bold"
+          numberOfLines={1}
+          color={getGestureColor(gesture)}
+          style={styles.gesture}
+        >
+          {t(`music.gestures.${gesture}`)}
+        </AppText>
+      </View>
+      <View style={styles.pulses}>{pulses.map(hasSyllables ? renderSyllable : renderTick)}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    position: 'absolute',
+    height: CELL_HEIGHT,
+    justifyContent: 'space-between',
+    padding: CELL_PADDING,
+    borderRadius: radii.control,
+    backgroundColor: colors.controlBackground,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+  },
+  gesture: { flexShrink: 1 },
+  pulses: {
+    height: PULSE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
+  syllable: {
+    height: PULSE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.mark,
+  },
+  accentedSyllable: { backgroundColor: colors.phraseTint },
+  tick: { height: 9, borderRadius: radii.mark, backgroundColor: colors.captionText },
+  accentedTick: { height: 17, backgroundColor: colors.phraseHighlight },
+});

@@ -1,0 +1,77 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { useBeatIndex } from '../../hooks/useBeatIndex';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { listGridPages } from '../../lib/gridPages';
+import { IndexedStack } from '../IndexedStack';
+import { GridCursor } from './GridCursor';
+import { GridPage } from './GridPage';
+import { PageIndicator } from './PageIndicator';
+import { CELL_GAP, listCellPositions, ROW_HEIGHT } from './gridMetrics';
+
+function calculateLayout(tala, width) {
+  const pages = listGridPages(tala);
+  const columnCount = Math.max(...pages.flat().map((row) => row.length));
+  const cellWidth = (width - (columnCount - 1) * CELL_GAP) / columnCount;
+  return {
+    pages,
+    cellWidth,
+    cellPositions: listCellPositions(pages, cellWidth),
+    height: pages[0].length * ROW_HEIGHT,
+  };
+}
+
+/** One cycle of `tala` with its engine `pulses`. Above 8 beats it shows the playhead's page. */
+export const BeatGrid = memo(function BeatGrid({ tala, pulses, playhead }) {
+  const { t } = useTranslation();
+  const [width, onLayout] = useLayoutWidth();
+  const { pages, cellWidth, cellPositions, height } = useMemo(
+    () => calculateLayout(tala, width),
+    [tala, width],
+  );
+  const beatIndex = useBeatIndex(playhead);
+  const pageIndex = useDerivedValue(() => cellPositions[beatIndex.value]?.pageIndex ?? 0);
+
+  const label = t('playback.gridLabel', {
+    beats: t('music.beatCount', { count: tala.beats }),
+    pulseCount: pulses.length,
+    gestures: tala.gestures.map((gesture) => t(`music.gestures.${gesture}`)).join(', '),
+  });
+
+  return (
+    <View
+      testID="beat-grid"
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={onLayout}
+      style={{ height }}
+    >
+      {width > 0 && (
+        <>
+          <IndexedStack index={pageIndex} height={height}>
+            {pages.map((rows, index) => (
+              <GridPage
+                key={index}
+                tala={tala}
+                rows={rows}
+                pulses={pulses}
+                cellPositions={cellPositions}
+                cellWidth={cellWidth}
+              />
+            ))}
+          </IndexedStack>
+          <GridCursor
+            playhead={playhead}
+            cellPositions={cellPositions}
+            cellWidth={cellWidth}
+            pulsesPerBeat={pulses[0].pulsesPerBeat}
+          />
+        </>
+      )}
+      {pages.length > 1 && <PageIndicator pageCount={pages.length} pageIndex={pageIndex} />}
+    </View>
+  );
+});

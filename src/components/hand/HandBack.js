@@ -1,0 +1,74 @@
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import hand from '../../../data/hand.json';
+import { colors } from '../../constants/theme';
+import { getGestureLift, getGestureWeight } from '../../lib/handPose';
+import { DigitShape, PalmShape } from './HandShapes';
+
+const FINGER_GESTURES = hand.digits.map((digit) => digit.gesture);
+// Seen from above, a raised digit looks shorter by these fractions.
+const IDLE_FORESHORTENING = 0.12;
+const LIFT_FORESHORTENING = 0.26;
+
+function Digit({ digit, pose, clapWeight, scale }) {
+  const { gesture, spreadAngle, closedAngle } = digit;
+  const countWeight = useDerivedValue(() => getGestureWeight(pose.value, [gesture]));
+  const lengthScale = useDerivedValue(() => {
+    const idleWeight = getGestureWeight(pose.value, FINGER_GESTURES) - countWeight.value;
+    const lift = getGestureLift(pose.value, [gesture]);
+    return 1 - IDLE_FORESHORTENING * idleWeight - LIFT_FORESHORTENING * lift;
+  });
+
+  const digitStyle = useAnimatedStyle(() => ({
+    transform: [
+      { rotate: `${interpolate(clapWeight.value, [0, 1], [spreadAngle, closedAngle])}deg` },
+      { scaleY: lengthScale.value },
+    ],
+  }));
+  const activeStyle = useAnimatedStyle(() => ({ opacity: clapWeight.value + countWeight.value }));
+
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        { transformOrigin: [digit.x * scale, digit.y * scale, 0] },
+        digitStyle,
+      ]}
+    >
+      <DigitShape digit={digit} color={colors.handFill} nailColor={colors.handNail} />
+      <Animated.View style={[StyleSheet.absoluteFill, activeStyle]}>
+        <DigitShape digit={digit} color={colors.actionFill} nailColor={colors.handActiveNail} />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+/** The back of the hand: its digits close for a clap and count one at a time. `scale` is points per unit. */
+export function HandBack({ pose, scale }) {
+  const clapWeight = useDerivedValue(() => getGestureWeight(pose.value, ['clap']));
+  // The wrist is translucent, so the idle colour is removed once the active one covers it.
+  const idlePalmStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(clapWeight.value, [0, 0.9, 1], [1, 1, 0]),
+  }));
+  const activePalmStyle = useAnimatedStyle(() => ({ opacity: clapWeight.value }));
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, idlePalmStyle]}>
+        <PalmShape color={colors.handFill} />
+      </Animated.View>
+      {hand.digits.map((digit) => (
+        <Digit
+          key={digit.gesture}
+          digit={digit}
+          pose={pose}
+          clapWeight={clapWeight}
+          scale={scale}
+        />
+      ))}
+      <Animated.View style={[StyleSheet.absoluteFill, activePalmStyle]}>
+        <PalmShape color={colors.actionFill} />
+      </Animated.View>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { SOUNDS, SPEEDS } from '../../constants/music';
+import { countPulsesPerBeat } from '../../lib/engineConfig';
+import { SegmentedControl } from '../SegmentedControl';
+
+/** First or second speed. Schools number speeds differently, so each shows its pulses per beat. */
+export function SpeedControl({ nadai, speed, ...controlProps }) {
+  const { t } = useTranslation();
+  const options = SPEEDS.map((value) => {
+    const caption = t('music.pulsesPerBeat', {
+      pulseCount: countPulsesPerBeat({ nadai, speed: value }),
+    });
+    return {
+      value,
+      caption,
+      title: t(`music.shortSpeeds.${value}`),
+      label: `${t(`music.speeds.${value}`)}, ${caption}`,
+    };
+  });
+  return (
+    <SegmentedControl label={t('music.speed')} options={options} value={speed} {...controlProps} />
+  );
+}
+
+export function SoundControl({ sound, ...controlProps }) {
+  const { t } = useTranslation();
+  const options = SOUNDS.map((value) => ({ value, title: t(`music.sounds.${value}`) }));
+  return (
+    <SegmentedControl label={t('music.sound')} options={options} value={sound} {...controlProps} />
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { colors } from '../../constants/theme';
+import { formatSyllable, formatSyllables } from '../../lib/labels';
+import { AppText } from '../AppText';
+
+function SyllableHighlight({ index, stepIndex, children }) {
+  const highlightStyle = useAnimatedStyle(() => ({ opacity: stepIndex.value === index ? 1 : 0 }));
+  return <Animated.View style={[styles.highlight, highlightStyle]}>{children}</Animated.View>;
+}
+
+function getSyllableColor(index, audibleCount) {
+  if (index >= audibleCount) return colors.captionText;
+  return index === 0 ? colors.phraseHighlight : colors.titleText;
+}
+
+/**
+ * A whole phrase on a card. Syllables from `audibleCount` on, which the beat cuts off, are dimmed.
+ * With a `playhead`, the audible syllable is highlighted.
+ */
+export function PhraseLine({
+  syllables,
+  audibleCount = syllables.length,
+  playhead,
+  variant = 'value',
+}) {
+  const { t } = useTranslation();
+  const stepIndex = useDerivedValue(() => playhead?.value?.stepIndex ?? -1);
+  const textProps = { variant, maxFontSizeMultiplier: 1.3 };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatSyllables(t, syllables.slice(0, audibleCount))}
+      style={styles.line}
+    >
+      {syllables.map((syllable, index) => (
+        <View key={index}>
+          <AppText
+            {...textProps}
+            weight={index < audibleCount ? undefined : 'regular'}
+            color={getSyllableColor(index, audibleCount)}
+          >
+            {formatSyllable(t, syllable)}
+          </AppText>
+          {playhead && index < audibleCount && (
+            <SyllableHighlight index={index} stepIndex={stepIndex}>
+              <AppText {...textProps} color={colors.actionFill}>
+                {formatSyllable(t, syllable)}
+              </AppText>
+            </SyllableHighlight>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 7 },
+  // Wider than the text that it covers, so that rounding never wraps the copy.
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: -3,
+    backgroundColor: colors.cardBackground,
+  },
+});

@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { typography } from '../../constants/theme';
+import { CurrentSyllable } from './CurrentSyllable';
+import { PhraseLine } from './PhraseLine';
+
+// Longer phrases take a smaller type size.
+const MAX_SHORT_PHRASE_LENGTH = 8;
+
+/**
+ * The audible syllable above its phrase. When `isDense` (see isRecitationDense), or with reduced
+ * motion, it shows the whole phrase, still, in place of flashing syllables.
+ */
+export const Recitation = memo(function Recitation({ syllables, audibleCount, isDense, playhead }) {
+  const isMotionReduced = useReducedMotion();
+  const isShort = syllables.length <= MAX_SHORT_PHRASE_LENGTH;
+
+  if (isDense || isMotionReduced) {
+    return (
+      <View style={styles.recitation}>
+        <PhraseLine
+          syllables={syllables}
+          audibleCount={audibleCount}
+          variant={isShort ? 'title' : 'subtitle'}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.recitation}>
+      <CurrentSyllable playhead={playhead} stoppedSyllable={syllables[0]} />
+      <PhraseLine
+        syllables={syllables}
+        audibleCount={audibleCount}
+        playhead={playhead}
+        variant={isShort ? 'value' : 'control'}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  recitation: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    minHeight: typography.syllable.lineHeight + typography.value.lineHeight,
+  },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { usePlayback } from '../../hooks/usePlayback';
+import { Notice } from '../Notice';
+
+/** Says why `source` is silent after an interruption or a failure. */
+export function PlaybackNotice({ source }) {
+  const { t } = useTranslation();
+  const { status, startPlayback } = usePlayback(source);
+
+  if (status === 'paused') {
+    return (
+      <Notice
+        variant="warning"
+        icon="pause-circle"
+        title={t('playback.paused.title')}
+        detail={t('playback.paused.detail')}
+      />
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <Notice
+        variant="error"
+        title={t('playback.failed.title')}
+        detail={t('playback.failed.detail')}
+        action={{ title: t('common.retry'), onPress: startPlayback }}
+      />
+    );
+  }
+  return null;
+}

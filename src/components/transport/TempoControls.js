@@ -1,0 +1,80 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../constants/limits';
+import { colors, typography } from '../../constants/theme';
+import { appendTap, calculateTapTempo } from '../../lib/tapTempo';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Slider } from '../Slider';
+
+/** The tempo as a large number. Screen readers get it from TempoSlider. */
+export function TempoReadout({ tempoBpm }) {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={styles.readout}>
+      <AppText variant="tempo" isTabular style={styles.number}>
+        {tempoBpm}
+      </AppText>
+      <AppText
+        variant="label"
+        color={colors.captionText}
+        maxFontSizeMultiplier={1}
+        style={styles.unit}
+      >
+        {t('playback.tempoUnit')}
+      </AppText>
+    </View>
+  );
+}
+
+export function TempoSlider({
+  tempoBpm,
+  min = MIN_TEMPO_BPM,
+  max = MAX_TEMPO_BPM,
+  onChange,
+  style,
+}) {
+  const { t } = useTranslation();
+  return (
+    <Slider
+      label={t('playback.tempo')}
+      value={tempoBpm}
+      valueText={t('playback.tempoValue', { tempoBpm })}
+      min={min}
+      max={max}
+      onChange={onChange}
+      style={style}
+    />
+  );
+}
+
+export function TapTempoButton({ onChange }) {
+  const { t } = useTranslation();
+  const tapTimesMs = useRef([]);
+
+  // The event's own timestamp is unaffected by a busy JavaScript thread.
+  const recordTap = ({ timeStamp }) => {
+    tapTimesMs.current = appendTap(tapTimesMs.current, timeStamp);
+    const tempoBpm = calculateTapTempo(tapTimesMs.current);
+    if (tempoBpm !== null) onChange(tempoBpm);
+  };
+
+  return (
+    <Button
+      isCompact
+      title={t('playback.tap')}
+      label={t('playback.tapTempo')}
+      onPress={recordTap}
+      style={styles.tapButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Wide enough for three digits, so that the buttons beside it never move.
+  readout: { minWidth: 66, alignItems: 'center' },
+  number: { lineHeight: typography.tempo.lineHeight },
+  unit: { marginTop: -3 },
+  tapButton: { flexBasis: 56, flexShrink: 1, paddingHorizontal: 0 },
+});

@@ -1,0 +1,31 @@
+import { getTala, LAGHU_BEATS } from './talas';
+
+// Each function that takes `t` takes i18next's translation function.
+
+export function formatNadaiName(t, nadai) {
+  return t(`music.nadais.${nadai}`);
+}
+
+export function formatTalaName(t, talaId) {
+  const { jati, family } = getTala({ talaId });
+  if (!family) return t(`music.talas.${talaId}`);
+  // A jati has the name of the nadai with the same count.
+  return `${formatNadaiName(t, LAGHU_BEATS[jati])} ${t(`music.families.${family}`)}`;
+}
+
+/** Returns a step in the language's script. A gap (`null`) is written as a comma. */
+export function formatSyllable(t, syllable) {
+  return syllable === null ? ',' : t(`music.syllables.${syllable}`);
+}
+
+export function formatSyllables(t, syllables) {
+  return syllables.map((syllable) => formatSyllable(t, syllable)).join(' ');
+}
+
+export function formatPitch(dronePitch) {
+  return dronePitch.replace('#', '♯');
+}
+
+export function joinLabels(...labels) {
+  return labels.join(' · ');
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { MAX_VOLUME } from '../constants/limits';
+import { DRONE_PITCHES } from '../constants/music';
+
+export const HAND_SIZES = ['s', 'm', 'l'];
+export const LANGUAGES = ['en', 'ta', 'hi'];
+
+/** The Settings field that holds each layer's volume. */
+export const VOLUME_FIELDS = {
+  click: 'clickVol',
+  voice: 'voiceVol',
+  tabla: 'tablaVol',
+  drone: 'droneVol',
+};
+
+const volumeSchema = z.int().min(0).max(MAX_VOLUME);
+
+export const settingsSchema = z.object({
+  clickVol: volumeSchema,
+  voiceVol: volumeSchema,
+  tablaVol: volumeSchema,
+  droneVol: volumeSchema,
+  dronePitch: z.enum(DRONE_PITCHES),
+  reverbOn: z.boolean(),
+  handSize: z.enum(HAND_SIZES),
+  hapticOn: z.boolean(),
+  // null follows the device language.
+  language: z.enum(LANGUAGES).nullable(),
+  lastScreen: z.string().nullable(),
+});
+
+export const DEFAULT_SETTINGS = {
+  clickVol: 60,
+  voiceVol: 85,
+  tablaVol: 80,
+  droneVol: 50,
+  dronePitch: 'C',
+  reverbOn: true,
+  handSize: 'm',
+  hapticOn: false,
+  language: null,
+  lastScreen: null,
+};
+
+/** Returns the first supported language among the device's `locales`, or English. */
+export function findDeviceLanguage(locales) {
+  const languageCodes = locales.map((locale) => locale.languageCode);
+  return languageCodes.find((code) => LANGUAGES.includes(code)) ?? 'en';
+}

@@ -1,0 +1,25 @@
+import common from './common.json';
+import explorer from './explorer.json';
+import home from './home.json';
+import lessons from './lessons.json';
+import music from './music.json';
+import playback from './playback.json';
+import practice from './practice.json';
+import presets from './presets.json';
+import settings from './settings.json';
+import storage from './storage.json';
+import trainer from './trainer.json';
+
+export const en = {
+  common,
+  explorer,
+  home,
+  lessons,
+  music,
+  playback,
+  practice,
+  presets,
+  settings,
+  storage,
+  trainer,
+};

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { PressableControl } from '../components/PressableControl';
+import { colors } from '../constants/theme';
+
+const TAB_ICONS = { Home: 'home', Practice: 'hand-right', Explorer: 'grid', Settings: 'options' };
+
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ name }, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? colors.actionFill : colors.bodyText;
+        const title = t(`common.tabs.${name}`);
+        return (
+          <PressableControl
+            key={name}
+            role="tab"
+            label={title}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon
+              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+              size="lg"
+              color={color}
+            />
+            <AppText
+              variant="diagram"
+              weight="bold"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </AppText>
+          </PressableControl>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineColor,
+    backgroundColor: colors.controlBackground,
+  },
+  tab: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', paddingTop: 3 },
+});

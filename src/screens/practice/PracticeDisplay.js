@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Card } from '../../components/Card';
+import { BeatGrid } from '../../components/beatGrid/BeatGrid';
+import { LabelledHand } from '../../components/hand/LabelledHand';
+import { PositionLabel } from '../../components/recitation/PositionLabel';
+import { RealignmentBadge } from '../../components/recitation/RealignmentBadge';
+import { Recitation } from '../../components/recitation/Recitation';
+import { handHeights, spacing } from '../../constants/theme';
+import { useAudibleCycle } from '../../hooks/useAudibleCycle';
+import { useCyclePulses } from '../../hooks/useCyclePulses';
+import { getCyclePhrase } from '../../lib/cyclePhrase';
+import { isRecitationDense } from '../../lib/engineConfig';
+import { selectPracticeSequence } from '../../store/practiceSlice';
+
+/** The hand, the recitation and the beat grid of the audible cycle. */
+export function PracticeDisplay({ playhead }) {
+  const selectedSequence = useSelector(selectPracticeSequence);
+  const handSize = useSelector((state) => state.settings.handSize);
+  const { sequence, cycleIndex, sequenceCycleIndex } = useAudibleCycle(selectedSequence, playhead);
+  // The count-in shows the first cycle's pulses.
+  const pulses = useCyclePulses(sequence, Math.max(0, sequenceCycleIndex));
+  const isDense = useSelector((state) =>
+    isRecitationDense(pulses[0].pulsesPerBeat, state.practice.tempoBpm),
+  );
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <LabelledHand
+          gestures={sequence.gestures}
+          playhead={playhead}
+          height={handHeights[handSize]}
+        />
+        <View style={styles.recitation}>
+          <PositionLabel
+            cycleIndex={cycleIndex}
+            beatCount={sequence.tala.beats}
+            playhead={playhead}
+          />
+          <Recitation {...getCyclePhrase(sequence, pulses)} isDense={isDense} playhead={playhead} />
+          <View style={styles.badge}>
+            {sequence.phraseMode === 'continuous' && <RealignmentBadge sequence={sequence} />}
+          </View>
+        </View>
+      </View>
+      <BeatGrid tala={sequence.tala} pulses={pulses} playhead={playhead} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.xs },
+  summary: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: '4%',
+  },
+  recitation: { flex: 1, alignItems: 'center' },
+  badge: { maxWidth: '100%', paddingTop: spacing.xs },
+});

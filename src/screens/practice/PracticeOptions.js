@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { SegmentedControl, ToggleSegment } from '../../components/SegmentedControl';
+import { SoundControl, SpeedControl } from '../../components/pickers/RecitationControls';
+import { PHRASE_MODES } from '../../constants/music';
+import { spacing } from '../../constants/theme';
+import { formatPitch } from '../../lib/labels';
+import { practiceChanged } from '../../store/practiceSlice';
+
+/** The phrase mode, speed, sound and drone controls. */
+export function PracticeOptions() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const phraseMode = useSelector((state) => state.practice.phraseMode);
+  const nadai = useSelector((state) => state.practice.nadai);
+  const speed = useSelector((state) => state.practice.speed);
+  const sound = useSelector((state) => state.practice.sound);
+  const droneOn = useSelector((state) => state.practice.droneOn);
+  const dronePitch = useSelector((state) => state.settings.dronePitch);
+  const createChangeHandler = (field) => (value) => dispatch(practiceChanged({ [field]: value }));
+
+  return (
+    <View style={styles.controls}>
+      <SegmentedControl
+        label={t('practice.phraseMode')}
+        options={PHRASE_MODES.map((value) => ({ value, title: t(`music.phraseModes.${value}`) }))}
+        value={phraseMode}
+        onChange={createChangeHandler('phraseMode')}
+        style={styles.control}
+      />
+      <ToggleSegment
+        title={t('practice.drone', { pitch: formatPitch(dronePitch) })}
+        isOn={droneOn}
+        onChange={createChangeHandler('droneOn')}
+        style={styles.control}
+      />
+      <SpeedControl
+        nadai={nadai}
+        speed={speed}
+        onChange={createChangeHandler('speed')}
+        style={styles.control}
+      />
+      <SoundControl sound={sound} onChange={createChangeHandler('sound')} style={styles.control} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  control: { flexGrow: 1, flexShrink: 1 },
+});

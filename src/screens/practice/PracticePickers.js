@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { BottomSheet } from '../../components/BottomSheet';
+import { NadaiOptions } from '../../components/pickers/NadaiOptions';
+import { PickerField } from '../../components/pickers/PickerField';
+import { TalaOptions } from '../../components/pickers/TalaOptions';
+import { spacing } from '../../constants/theme';
+import { formatNadaiName, formatTalaName, joinLabels } from '../../lib/labels';
+import { getTala } from '../../lib/talas';
+import { practiceChanged } from '../../store/practiceSlice';
+import { PhraseLengthOptions } from './PhraseLengthOptions';
+
+/** The tala, nadai and phrase length fields, with their sheets. */
+export function PracticePickers() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const talaId = useSelector((state) => state.practice.talaId);
+  const kalai = useSelector((state) => state.practice.kalai);
+  const nadai = useSelector((state) => state.practice.nadai);
+  const phraseLength = useSelector((state) => state.practice.phraseLength);
+  const [openSheetName, setOpenSheetName] = useState(null);
+
+  const closeSheet = () => setOpenSheetName(null);
+  const changeNadai = (value) => {
+    dispatch(practiceChanged({ nadai: value }));
+    closeSheet();
+  };
+
+  return (
+    <View style={styles.fields}>
+      <PickerField
+        title={t('music.tala')}
+        value={joinLabels(formatTalaName(t, talaId), getTala({ talaId, kalai }).beats)}
+        onPress={() => setOpenSheetName('tala')}
+      />
+      <PickerField
+        title={t('music.nadai')}
+        value={joinLabels(formatNadaiName(t, nadai), nadai)}
+        onPress={() => setOpenSheetName('nadai')}
+      />
+      <PickerField
+        title={t('practice.phrase')}
+        value={t('music.syllableCount', { count: phraseLength })}
+        onPress={() => setOpenSheetName('phrase')}
+      />
+
+      <BottomSheet
+        title={t('music.tala')}
+        isVisible={openSheetName === 'tala'}
+        onClose={closeSheet}
+      >
+        <TalaOptions
+          talaId={talaId}
+          kalai={kalai}
+          onChange={(changes) => dispatch(practiceChanged(changes))}
+          onDone={closeSheet}
+        />
+      </BottomSheet>
+      <BottomSheet
+        title={t('music.nadai')}
+        isVisible={openSheetName === 'nadai'}
+        onClose={closeSheet}
+      >
+        <NadaiOptions nadai={nadai} onChange={changeNadai} />
+      </BottomSheet>
+      <BottomSheet
+        title={t('practice.phraseLength')}
+        isVisible={openSheetName === 'phrase'}
+        onClose={closeSheet}
+      >
+        <PhraseLengthOptions onDone={closeSheet} />
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: spacing.sm },
+});

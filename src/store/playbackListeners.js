@@ -1,0 +1,75 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import samples from '../../data/samples.json';
+import { formatTalaName } from '../lib/labels';
+import { i18n } from '../locales/i18n';
+import {
+  isActiveStatus,
+  playbackFailed,
+  playbackRequested,
+  playbackStarted,
+  playbackStopped,
+  samplesFailed,
+  samplesLoaded,
+  samplesRequested,
+} from './playbackSlice';
+import { selectPlaybackConfig } from './playbackSources';
+
+function createNotification({ sequence }) {
+  return {
+    title: formatTalaName(i18n.t, sequence.tala.id),
+    subtitle: i18n.t('common.appName'),
+    stopLabel: i18n.t('playback.stop'),
+  };
+}
+
+async function loadSamples(action, { dispatch, extra: { audioEngine } }) {
+  try {
+    await audioEngine.loadSamples(samples);
+    dispatch(samplesLoaded());
+  } catch (error) {
+    dispatch(samplesFailed(error.message));
+  }
+}
+
+async function startPlayback(action, listener) {
+  const { dispatch, getState, signal, extra } = listener;
+  listener.cancelActiveListeners();
+  const { sampleStatus, status } = getState().playback;
+  if (sampleStatus === 'failed') dispatch(samplesRequested());
+  // A request made before the samples are ready is served by the samplesLoaded action.
+  if (sampleStatus !== 'loaded' || status !== 'starting') return;
+  try {
+    const config = selectPlaybackConfig(getState());
+    await extra.audioEngine.startPlayback(config, createNotification(config));
+    if (!signal.aborted) dispatch(playbackStarted());
+  } catch (error) {
+    if (!signal.aborted) dispatch(playbackFailed(error.message));
+  }
+}
+
+function isEngineRunning({ playback }) {
+  return playback.sampleStatus === 'loaded' && isActiveStatus(playback.status);
+}
+
+function sendConfigChanges(action, { getOriginalState, getState, extra: { audioEngine } }) {
+  const previousConfig = selectPlaybackConfig(getOriginalState());
+  const changes = Object.entries(selectPlaybackConfig(getState())).filter(
+    ([field, value]) => value !== previousConfig[field],
+  );
+  if (changes.length > 0) audioEngine.setConfig(Object.fromEntries(changes));
+}
+
+/** Listener middleware entries that keep the engine in step with the playback state. */
+export const playbackListeners = [
+  { actionCreator: samplesRequested, effect: loadSamples },
+  { matcher: isAnyOf(playbackRequested, samplesLoaded), effect: startPlayback },
+  {
+    actionCreator: playbackStopped,
+    effect: (action, { extra }) => extra.audioEngine.stopPlayback(),
+  },
+  {
+    predicate: (action, state, previousState) =>
+      isEngineRunning(previousState) && isEngineRunning(state) && !playbackRequested.match(action),
+    effect: sendConfigChanges,
+  },
+];
