@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { colors, FLOATING_SHADOW, radii, spacing } from '../constants/theme';
 import { useOpenScreen } from '../hooks/useOpenScreen';
 import { formatTalaName, joinLabels } from '../lib/labels';
-import { playbackStopped } from '../store/playbackSlice';
+import { playbackStopped, selectRampedTempo } from '../store/playbackSlice';
 import { selectPlaybackConfig } from '../store/playbackSources';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,7 +17,9 @@ export function PlaybackIndicator({ routeName }) {
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const talaId = useSelector((state) => selectPlaybackConfig(state).sequence.tala.id);
-  const tempoBpm = useSelector((state) => selectPlaybackConfig(state).transport.tempoBpm);
+  const tempoBpm = useSelector(
+    (state) => selectRampedTempo(state) ?? selectPlaybackConfig(state).transport.tempoBpm,
+  );
   const summary = joinLabels(formatTalaName(t, talaId), tempoBpm);
 
   return (

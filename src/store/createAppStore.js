@@ -9,8 +9,9 @@ import {
 } from './playbackSlice';
 import { practiceSlice } from './practiceSlice';
 import { settingsSlice } from './settingsSlice';
+import { trainerSlice } from './trainerSlice';
 
-const reducer = combineSlices(playbackSlice, practiceSlice, settingsSlice);
+const reducer = combineSlices(playbackSlice, practiceSlice, settingsSlice, trainerSlice);
 
 const listeners = [...playbackListeners, ...deviceListeners];
 

@@ -1,5 +1,7 @@
 import { VOLUME_FIELDS } from '../lib/settings';
+import { createResourceListener } from './createResourceListener';
 import { samplesRequested, selectPlayingSource } from './playbackSlice';
+import { subscribeToCycles } from './subscribeToCycles';
 
 const KEEP_AWAKE_TAG = 'playback';
 // A vibration later than this is felt as a separate, wrong beat.
@@ -8,23 +10,7 @@ const MAX_HAPTIC_DELAY_SECONDS = 0.08;
 const selectIsPlaying = (state) => selectPlayingSource(state) !== null;
 const selectIsHapticActive = (state) => selectIsPlaying(state) && state.settings.hapticOn;
 
-/**
- * Returns a listener entry that holds a resource while `selectIsActive(state)` is true.
- * `acquire(services)` returns the function that releases it.
- */
-function createResourceListener(selectIsActive, acquire) {
-  return {
-    predicate: (action, state, previousState) =>
-      selectIsActive(state) && !selectIsActive(previousState),
-    async effect(action, { condition, extra }) {
-      const release = acquire(extra);
-      await condition((nextAction, state) => !selectIsActive(state));
-      release();
-    },
-  };
-}
-
-function acquireKeepAwake({ keepAwake }) {
+function acquireKeepAwake({ extra: { keepAwake } }) {
   keepAwake.activateKeepAwakeAsync(KEEP_AWAKE_TAG);
   return () => keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
 }
@@ -36,11 +22,8 @@ function isJustAfterSamam(playhead) {
   );
 }
 
-function subscribeSamamHaptic({ audioEngine, haptics }) {
-  let lastCycleIndex = null;
-  return audioEngine.onPulse(({ cycleIndex }) => {
-    if (cycleIndex === lastCycleIndex) return;
-    lastCycleIndex = cycleIndex;
+function subscribeSamamHaptic({ extra: { audioEngine, haptics } }) {
+  return subscribeToCycles(audioEngine, ({ cycleIndex }) => {
     // The event may have waited for the JavaScript thread, so read the position again.
     const playhead = audioEngine.getPlayhead();
     if (isJustAfterSamam(playhead) && playhead.cycleIndex === cycleIndex) {

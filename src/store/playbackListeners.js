@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import samples from '../../data/samples.json';
 import { formatTalaName } from '../lib/labels';
 import { i18n } from '../locales/i18n';
+import { createResourceListener } from './createResourceListener';
 import {
   isActiveStatus,
   playbackFailed,
@@ -11,8 +12,12 @@ import {
   samplesFailed,
   samplesLoaded,
   samplesRequested,
+  selectPlayingSource,
+  selectRampedTempo,
+  tempoRamped,
 } from './playbackSlice';
 import { selectPlaybackConfig } from './playbackSources';
+import { subscribeToCycles } from './subscribeToCycles';
 
 function createNotification({ sequence }) {
   return {
@@ -52,11 +57,32 @@ function isEngineRunning({ playback }) {
 }
 
 function sendConfigChanges(action, { getOriginalState, getState, extra: { audioEngine } }) {
-  const previousConfig = selectPlaybackConfig(getOriginalState());
-  const changes = Object.entries(selectPlaybackConfig(getState())).filter(
-    ([field, value]) => value !== previousConfig[field],
+  const previousState = getOriginalState();
+  const previousConfig = selectPlaybackConfig(previousState);
+  const config = selectPlaybackConfig(getState());
+  const changes = Object.fromEntries(
+    Object.entries(config).filter(([field, value]) => value !== previousConfig[field]),
   );
-  if (changes.length > 0) audioEngine.setConfig(Object.fromEntries(changes));
+
+  const rampedTempoBpm = selectRampedTempo(getState());
+  if (rampedTempoBpm !== null && changes.transport) {
+    // A new timer or ramp continues from the tempo reached.
+    changes.transport = { ...config.transport, tempoBpm: rampedTempoBpm };
+  } else if (rampedTempoBpm === null && selectRampedTempo(previousState) !== null) {
+    // The user set a tempo during the ramp; it may equal the one that the ramp started from.
+    changes.transport = config.transport;
+  }
+  if (Object.keys(changes).length > 0) audioEngine.setConfig(changes);
+}
+
+function selectIsRamping(state) {
+  return (
+    selectPlayingSource(state) !== null && selectPlaybackConfig(state).transport.tempoRamp !== null
+  );
+}
+
+function subscribeRampedTempo({ dispatch, extra: { audioEngine } }) {
+  return subscribeToCycles(audioEngine, ({ tempoBpm }) => dispatch(tempoRamped(tempoBpm)));
 }
 
 /** Listener middleware entries that keep the engine in step with the playback state. */
@@ -72,4 +98,5 @@ export const playbackListeners = [
       isEngineRunning(previousState) && isEngineRunning(state) && !playbackRequested.match(action),
     effect: sendConfigChanges,
   },
+  createResourceListener(selectIsRamping, subscribeRampedTempo),
 ];

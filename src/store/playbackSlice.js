@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { practiceChanged, practiceLoaded } from './practiceSlice';
 
 /** True for the statuses in which the engine holds, or is opening, the audio device. */
 export function isActiveStatus(status) {
@@ -18,6 +19,8 @@ export const playbackSlice = createSlice({
     status: 'stopped',
     /** The key of PLAYBACK_SOURCES that `status` describes. */
     source: null,
+    /** The tempo that a ramp has reached since the user last set one, or null. */
+    rampedTempoBpm: null,
   },
   reducers: {
     samplesRequested(playback) {
@@ -32,6 +35,7 @@ export const playbackSlice = createSlice({
     playbackRequested(playback, { payload: source }) {
       playback.status = 'starting';
       playback.source = source;
+      playback.rampedTempoBpm = null;
     },
     playbackStopped(playback) {
       playback.status = 'stopped';
@@ -46,6 +50,14 @@ export const playbackSlice = createSlice({
     engineStatusRead(playback, { payload: engineStatus }) {
       if (playback.status === 'playing') playback.status = engineStatus;
     },
+    tempoRamped(playback, { payload: tempoBpm }) {
+      playback.rampedTempoBpm = tempoBpm;
+    },
+  },
+  extraReducers(builder) {
+    builder.addMatcher(isAnyOf(practiceChanged, practiceLoaded), (playback, { payload }) => {
+      if ('tempoBpm' in payload) playback.rampedTempoBpm = null;
+    });
   },
 });
 
@@ -60,6 +72,7 @@ export const {
   samplesFailed,
   samplesLoaded,
   samplesRequested,
+  tempoRamped,
 } = playbackSlice.actions;
 
 /** Returns the status that the screen of `source` shows: a `status` value, or `loading`. */
@@ -71,4 +84,14 @@ export function selectPlaybackStatus({ playback }, source) {
 /** Returns the source that is audible, or null. */
 export function selectPlayingSource({ playback }) {
   return playback.status === 'playing' ? playback.source : null;
+}
+
+/** Returns the tempo that a running ramp has reached, or null. */
+export function selectRampedTempo({ playback }) {
+  return playback.status === 'playing' ? playback.rampedTempoBpm : null;
+}
+
+/** Returns the tempo that Practice shows. */
+export function selectPracticeTempo(state) {
+  return selectRampedTempo(state) ?? state.practice.tempoBpm;
 }

@@ -1,6 +1,8 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { DEFAULT_ENGINE_CONFIG } from '../lib/engineConfig';
-import { buildSequence, createTransport } from '../lib/sequence';
+import { buildTrainerSequence } from '../lib/trainer/trainerSequence';
+import { buildTrainerTransport } from '../lib/trainer/trainerTransport';
 
 export const practiceSlice = createSlice({
   name: 'practice',
@@ -17,23 +19,31 @@ export const { practiceChanged, practiceLoaded } = practiceSlice.actions;
 
 export const selectPracticeConfig = (state) => state.practice;
 
-// Tempo, sound and drone are not inputs, so changing them never rebuilds the sequence.
+// Tempo, sound and drone are left out, so changing them never rebuilds the sequence.
+const selectRhythm = createSelector(
+  [selectPracticeConfig],
+  ({ tempoBpm, sound, droneOn, ...rhythm }) => rhythm,
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 export const selectPracticeSequence = createSelector(
   [
-    (state) => state.practice.talaId,
-    (state) => state.practice.kalai,
-    (state) => state.practice.nadai,
-    (state) => state.practice.speed,
-    (state) => state.practice.phraseLength,
-    (state) => state.practice.phraseMode,
+    selectRhythm,
+    (state) => state.trainer.countIn,
+    (state) => state.trainer.listenAndRepeat,
+    (state) => state.trainer.nadaiLadder,
   ],
-  (talaId, kalai, nadai, speed, phraseLength, phraseMode) =>
-    buildSequence({ talaId, kalai, nadai, speed, phraseLength, phraseMode }),
+  (rhythm, countIn, listenAndRepeat, nadaiLadder) =>
+    buildTrainerSequence(rhythm, { countIn, listenAndRepeat, nadaiLadder }),
 );
 
 const selectPracticeTransport = createSelector(
-  [(state) => state.practice.tempoBpm],
-  createTransport,
+  [
+    (state) => state.practice.tempoBpm,
+    (state) => state.trainer.tempoRamp,
+    (state) => state.trainer.timer,
+  ],
+  (tempoBpm, tempoRamp, timer) => buildTrainerTransport(tempoBpm, { tempoRamp, timer }),
 );
 
 export function selectPracticePlaybackConfig(state) {

@@ -4,14 +4,17 @@ import { Card } from '../../components/Card';
 import { BeatGrid } from '../../components/beatGrid/BeatGrid';
 import { LabelledHand } from '../../components/hand/LabelledHand';
 import { PositionLabel } from '../../components/recitation/PositionLabel';
-import { RealignmentBadge } from '../../components/recitation/RealignmentBadge';
 import { Recitation } from '../../components/recitation/Recitation';
+import { TurnIndicator } from '../../components/recitation/TurnIndicator';
 import { handHeights, spacing } from '../../constants/theme';
 import { useAudibleCycle } from '../../hooks/useAudibleCycle';
 import { useCyclePulses } from '../../hooks/useCyclePulses';
 import { getCyclePhrase } from '../../lib/cyclePhrase';
 import { isRecitationDense } from '../../lib/engineConfig';
+import { hasRepeatTurns } from '../../lib/trainer/trainerSequence';
+import { selectPracticeTempo } from '../../store/playbackSlice';
 import { selectPracticeSequence } from '../../store/practiceSlice';
+import { SequenceBadge } from './SequenceBadge';
 
 /** The hand, the recitation and the beat grid of the audible cycle. */
 export function PracticeDisplay({ playhead }) {
@@ -21,7 +24,7 @@ export function PracticeDisplay({ playhead }) {
   // The count-in shows the first cycle's pulses.
   const pulses = useCyclePulses(sequence, Math.max(0, sequenceCycleIndex));
   const isDense = useSelector((state) =>
-    isRecitationDense(pulses[0].pulsesPerBeat, state.practice.tempoBpm),
+    isRecitationDense(pulses[0].pulsesPerBeat, selectPracticeTempo(state)),
   );
 
   return (
@@ -33,6 +36,7 @@ export function PracticeDisplay({ playhead }) {
           height={handHeights[handSize]}
         />
         <View style={styles.recitation}>
+          {hasRepeatTurns(sequence) && <TurnIndicator sequence={sequence} playhead={playhead} />}
           <PositionLabel
             cycleIndex={cycleIndex}
             beatCount={sequence.tala.beats}
@@ -40,7 +44,7 @@ export function PracticeDisplay({ playhead }) {
           />
           <Recitation {...getCyclePhrase(sequence, pulses)} isDense={isDense} playhead={playhead} />
           <View style={styles.badge}>
-            {sequence.phraseMode === 'continuous' && <RealignmentBadge sequence={sequence} />}
+            <SequenceBadge sequence={sequence} sectionIndex={pulses[0].sectionIndex} />
           </View>
         </View>
       </View>

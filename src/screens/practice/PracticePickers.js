@@ -9,17 +9,22 @@ import { TalaOptions } from '../../components/pickers/TalaOptions';
 import { spacing } from '../../constants/theme';
 import { formatNadaiName, formatTalaName, joinLabels } from '../../lib/labels';
 import { getTala } from '../../lib/talas';
+import { isLadderActive } from '../../lib/trainer/trainerOptions';
 import { practiceChanged } from '../../store/practiceSlice';
 import { PhraseLengthOptions } from './PhraseLengthOptions';
 
-/** The tala, nadai and phrase length fields, with their sheets. */
-export function PracticePickers() {
+/** The tala, nadai and phrase length fields. A field that the nadai ladder controls opens the Trainer. */
+export function PracticePickers({ onOpenTrainer }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const talaId = useSelector((state) => state.practice.talaId);
   const kalai = useSelector((state) => state.practice.kalai);
   const nadai = useSelector((state) => state.practice.nadai);
   const phraseLength = useSelector((state) => state.practice.phraseLength);
+  const hasLadder = useSelector((state) => isLadderActive(state.trainer.nadaiLadder));
+  const hasLadderPhrase = useSelector(
+    (state) => hasLadder && state.practice.phraseMode === 'resetPerBeat',
+  );
   const [openSheetName, setOpenSheetName] = useState(null);
 
   const closeSheet = () => setOpenSheetName(null);
@@ -37,13 +42,21 @@ export function PracticePickers() {
       />
       <PickerField
         title={t('music.nadai')}
-        value={joinLabels(formatNadaiName(t, nadai), nadai)}
-        onPress={() => setOpenSheetName('nadai')}
+        value={
+          hasLadder
+            ? t('trainer.nadaiLadder.nadaiValue')
+            : joinLabels(formatNadaiName(t, nadai), nadai)
+        }
+        onPress={hasLadder ? onOpenTrainer : () => setOpenSheetName('nadai')}
       />
       <PickerField
         title={t('practice.phrase')}
-        value={t('music.syllableCount', { count: phraseLength })}
-        onPress={() => setOpenSheetName('phrase')}
+        value={
+          hasLadderPhrase
+            ? t('trainer.nadaiLadder.phraseValue')
+            : t('music.syllableCount', { count: phraseLength })
+        }
+        onPress={hasLadderPhrase ? onOpenTrainer : () => setOpenSheetName('phrase')}
       />
 
       <BottomSheet

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
@@ -6,17 +7,24 @@ import { PracticeDisplay } from './PracticeDisplay';
 import { PracticeOptions } from './PracticeOptions';
 import { PracticePickers } from './PracticePickers';
 import { PracticeTransport } from './PracticeTransport';
+import { TrainerRow } from './trainer/TrainerRow';
+import { TrainerSheet } from './trainer/TrainerSheet';
 
 export function PracticeScreen() {
   const { t } = useTranslation();
   const playhead = usePlayhead('practice');
+  const [isTrainerOpen, setIsTrainerOpen] = useState(false);
+  const openTrainer = () => setIsTrainerOpen(true);
+
   return (
     <Screen header={<TabHeader title={t('common.tabs.Practice')} />} footer={<PracticeTransport />}>
       <ScreenScrollView testID="practice-content">
         <PracticeDisplay playhead={playhead} />
-        <PracticePickers />
+        <PracticePickers onOpenTrainer={openTrainer} />
         <PracticeOptions />
+        <TrainerRow playhead={playhead} onPress={openTrainer} />
       </ScreenScrollView>
+      <TrainerSheet isVisible={isTrainerOpen} onClose={() => setIsTrainerOpen(false)} />
     </Screen>
   );
 }

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { TURN_CYCLE_COUNTS } from '../../../lib/trainer/trainerOptions';
+import { useTrainerOption } from './useTrainerOption';
+
+export function ListenAndRepeatFields() {
+  const { t } = useTranslation();
+  const [option, changeOption] = useTrainerOption('listenAndRepeat');
+  return (
+    <>
+      <SegmentedControl
+        label={t('trainer.listenAndRepeat.turnLength')}
+        options={TURN_CYCLE_COUNTS.map((count) => ({
+          value: count,
+          title: t('music.cycleCount', { count }),
+        }))}
+        value={option.cycleCount}
+        onChange={(cycleCount) => changeOption({ cycleCount })}
+      />
+      <SwitchRow
+        title={t('trainer.listenAndRepeat.muteClick')}
+        detail={t('trainer.listenAndRepeat.muteClickDetail')}
+        isOn={option.isClickMuted}
+        onChange={(isClickMuted) => changeOption({ isClickMuted })}
+        style={styles.switchRow}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  switchRow: { paddingVertical: 0 },
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
+import { surfaceStyles } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { PressableControl } from '../../../components/PressableControl';
+import { colors, spacing } from '../../../constants/theme';
+import { listEnabledOptions } from '../../../lib/trainer/trainerOptions';
+import { RemainingTime } from './RemainingTime';
+
+function formatSummary(t, optionNames) {
+  if (optionNames.length === 0) return t('trainer.off');
+  if (optionNames.length === 1) return t(`trainer.${optionNames[0]}.title`);
+  return t('trainer.enabledOptions', { optionCount: optionNames.length });
+}
+
+/** Opens the Trainer, and shows what is on and the time left. */
+export function TrainerRow({ playhead, onPress }) {
+  const { t } = useTranslation();
+  const options = useSelector((state) => state.trainer);
+  const optionNames = listEnabledOptions(options);
+  const summary = formatSummary(t, optionNames);
+  const color = optionNames.length > 0 ? colors.actionFill : colors.bodyText;
+
+  return (
+    <PressableControl
+      label={`${t('trainer.title')}: ${summary}`}
+      onPress={onPress}
+      style={[surfaceStyles.control, styles.row]}
+    >
+      <Icon name="barbell" color={color} />
+      <AppText variant="value">{t('trainer.title')}</AppText>
+      <AppText variant="secondary" color={colors.bodyText} align="right" style={styles.summary}>
+        {summary}
+      </AppText>
+      {options.timer.isOn && <RemainingTime minutes={options.timer.minutes} playhead={playhead} />}
+      <Icon name="chevron-forward" size="sm" color={colors.captionText} />
+    </PressableControl>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 10 },
+  summary: { flex: 1 },
+});
