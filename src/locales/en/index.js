@@ -1,6 +1,8 @@
 import common from './common.json';
 import explorer from './explorer.json';
+import glossary from './glossary.json';
 import home from './home.json';
+import lessonCards from './lessonCards.json';
 import lessons from './lessons.json';
 import music from './music.json';
 import playback from './playback.json';
@@ -13,7 +15,9 @@ import trainer from './trainer.json';
 export const en = {
   common,
   explorer,
+  glossary,
   home,
+  lessonCards,
   lessons,
   music,
   playback,
