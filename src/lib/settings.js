@@ -4,6 +4,24 @@ import { DRONE_PITCHES } from '../constants/music';
 
 export const HAND_SIZES = ['s', 'm', 'l'];
 export const LANGUAGES = ['en', 'ta', 'hi'];
+/** The screens that Resume can return to. */
+export const RESUMABLE_ROUTE_NAMES = ['Practice', 'LessonPlayer'];
+
+/** The Carnatic name of each drone pitch. */
+export const KATTAI_NAMES = {
+  C: '1',
+  'C#': '1½',
+  D: '2',
+  'D#': '2½',
+  E: '3',
+  F: '4',
+  'F#': '4½',
+  G: '5',
+  'G#': '5½',
+  A: '6',
+  'A#': '6½',
+  B: '7',
+};
 
 /** The Settings field that holds each layer's volume. */
 export const VOLUME_FIELDS = {
@@ -26,7 +44,7 @@ export const settingsSchema = z.object({
   hapticOn: z.boolean(),
   // null follows the device language.
   language: z.enum(LANGUAGES).nullable(),
-  lastScreen: z.string().nullable(),
+  lastScreen: z.enum(RESUMABLE_ROUTE_NAMES).nullable(),
 });
 
 export const DEFAULT_SETTINGS = {

@@ -1,5 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { deviceListeners } from './deviceListeners';
+import { startPersistence } from './persistence/startPersistence';
+import { storageSlice } from './persistence/storageSlice';
 import { playbackListeners } from './playbackListeners';
 import {
   playbackEnded,
@@ -8,10 +10,20 @@ import {
   samplesRequested,
 } from './playbackSlice';
 import { practiceSlice } from './practiceSlice';
+import { presetLibrary } from './presetsSlice';
 import { settingsSlice } from './settingsSlice';
+import { toastsSlice } from './toastsSlice';
 import { trainerSlice } from './trainerSlice';
 
-const reducer = combineSlices(playbackSlice, practiceSlice, settingsSlice, trainerSlice);
+const reducer = combineSlices(
+  playbackSlice,
+  practiceSlice,
+  presetLibrary.slice,
+  settingsSlice,
+  storageSlice,
+  toastsSlice,
+  trainerSlice,
+);
 
 const listeners = [...playbackListeners, ...deviceListeners];
 
@@ -34,5 +46,6 @@ export function createAppStore(services) {
   services.audioEngine.onInterruption(() => store.dispatch(playbackInterrupted()));
   services.audioEngine.onPlaybackEnd((event) => store.dispatch(playbackEnded(event)));
   store.dispatch(samplesRequested());
+  store.dispatch(startPersistence());
   return store;
 }

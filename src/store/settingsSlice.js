@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_SETTINGS } from '../lib/settings';
+import { DEFAULT_SETTINGS, RESUMABLE_ROUTE_NAMES, settingsSchema } from '../lib/settings';
+import { defineStoredObject } from './persistence/defineStoredField';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -7,7 +8,18 @@ export const settingsSlice = createSlice({
   reducers: {
     /** The payload holds the changed Settings fields. */
     settingsChanged: (settings, { payload }) => Object.assign(settings, payload),
+    screenOpened(settings, { payload: routeName }) {
+      if (RESUMABLE_ROUTE_NAMES.includes(routeName)) settings.lastScreen = routeName;
+    },
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { screenOpened, settingsChanged } = settingsSlice.actions;
+
+export const settingsStoredField = defineStoredObject({
+  key: 'settings',
+  field: 'values',
+  schema: settingsSchema,
+  selectValue: (state) => state.settings,
+  createLoadedAction: settingsChanged,
+});

@@ -1,0 +1,35 @@
+import { engineConfigSchema } from '../lib/engineConfig';
+import { namedRecordSchema } from '../lib/namedRecords';
+import { trainerOptionsSchema } from '../lib/trainer/trainerOptions';
+import { i18n } from '../locales/i18n';
+import { createRecordLibrary } from './createRecordLibrary';
+import { practiceLoaded } from './practiceSlice';
+import { toastShown } from './toastsSlice';
+import { trainerLoaded } from './trainerSlice';
+
+export const presetLibrary = createRecordLibrary({
+  name: 'presets',
+  recordSchema: namedRecordSchema.extend({
+    config: engineConfigSchema,
+    trainer: trainerOptionsSchema,
+  }),
+});
+
+/** Saves the Practice setup with its Trainer options, and returns the preset. */
+export const savePreset = (id, name) => (dispatch, getState) => {
+  const { practice, trainer } = getState();
+  return dispatch(presetLibrary.saveRecord({ id, name, config: practice, trainer }));
+};
+
+/** Replaces the Practice setup with `preset`. Undo restores the previous setup. */
+export const loadPreset = (preset) => (dispatch, getState) => {
+  const { practice, trainer } = getState();
+  dispatch(practiceLoaded(preset.config));
+  dispatch(trainerLoaded(preset.trainer));
+  dispatch(
+    toastShown({
+      message: i18n.t('presets.loaded', { name: preset.name }),
+      undoActions: [practiceLoaded(practice), trainerLoaded(trainer)],
+    }),
+  );
+};
