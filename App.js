@@ -4,26 +4,32 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider as StoreProvider } from 'react-redux';
+import { Provider as StoreProvider, useSelector } from 'react-redux';
 import { ICON_FONT_FILES } from './src/components/Icon';
 import { LanguageProvider } from './src/components/LanguageProvider';
 import { OverlayHost } from './src/components/OverlayHost';
+import { ToastHost } from './src/components/toasts/ToastHost';
 import { FONT_FILES } from './src/constants/fonts';
 import { useEngineStatusSync } from './src/hooks/useEngineStatusSync';
 import { ServicesContext } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createAppStore } from './src/store/createAppStore';
+import { selectIsLaunchReadDone } from './src/store/persistence/storageSlice';
 
 SplashScreen.preventAutoHideAsync();
 
 function AppContent() {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILES });
+  const isLaunchReadDone = useSelector(selectIsLaunchReadDone);
   useEngineStatusSync();
 
-  if (!areFontsLoaded && !fontError) return null;
+  // The splash screen stays until the navigator is ready.
+  if (!isLaunchReadDone || (!areFontsLoaded && !fontError)) return null;
   return (
     <OverlayHost>
-      <RootNavigator onReady={SplashScreen.hide} />
+      <ToastHost>
+        <RootNavigator onReady={SplashScreen.hide} />
+      </ToastHost>
     </OverlayHost>
   );
 }

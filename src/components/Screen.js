@@ -1,10 +1,16 @@
-import { useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_ROUTE_NAMES } from '../constants/routes';
 import { colors, MIN_TARGET_SIZE, spacing } from '../constants/theme';
 import { useRemotePlaybackRoute } from '../hooks/useRemotePlaybackRoute';
 import { PlaybackIndicator } from './PlaybackIndicator';
+import { StorageNotice } from './StorageNotice';
+import { useToastArea } from './toasts/ToastHost';
+
+// From the bottom of the body to the top of the playback indicator.
+const INDICATOR_EXTENT = MIN_TARGET_SIZE + spacing.md;
 
 /** Returns the `contentContainerStyle` of a screen's list, with room for the playback indicator. */
 export function useScreenContentStyle() {
@@ -24,10 +30,28 @@ export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }) 
   );
 }
 
-/** The frame of every screen: the safe area, a pinned `header` and `footer`, and the playback indicator. */
+/** The area between header and footer. Toasts stay at its bottom, above the playback indicator. */
+function ScreenBody({ isFocused, children }) {
+  const remotePlaybackRoute = useRemotePlaybackRoute();
+  const [bottomY, setBottomY] = useState(0);
+  const toastAreaHeight = bottomY - (remotePlaybackRoute ? INDICATOR_EXTENT : 0);
+  useToastArea(isFocused && bottomY > 0 ? toastAreaHeight : null);
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => setBottomY(layout.y + layout.height)}
+      style={styles.body}
+    >
+      {children}
+      {remotePlaybackRoute && <PlaybackIndicator routeName={remotePlaybackRoute} />}
+    </View>
+  );
+}
+
+/** The frame of every screen: the safe area, a pinned `header` and `footer`, and storage problems. */
 export function Screen({ header, footer, children }) {
   const insets = useSafeAreaInsets();
-  const remotePlaybackRoute = useRemotePlaybackRoute();
+  const isFocused = useIsFocused();
   const hasTabBar = TAB_ROUTE_NAMES.includes(useRoute().name);
   const safeAreaStyle = {
     paddingTop: Math.max(insets.top, spacing.sm),
@@ -36,10 +60,8 @@ export function Screen({ header, footer, children }) {
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       {header}
-      <View style={styles.body}>
-        {children}
-        {remotePlaybackRoute && <PlaybackIndicator routeName={remotePlaybackRoute} />}
-      </View>
+      {isFocused && <StorageNotice />}
+      <ScreenBody isFocused={isFocused}>{children}</ScreenBody>
       {footer}
     </View>
   );
@@ -54,5 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  contentAboveIndicator: { paddingBottom: MIN_TARGET_SIZE + 2 * spacing.md },
+  contentAboveIndicator: { paddingBottom: INDICATOR_EXTENT + spacing.md },
 });

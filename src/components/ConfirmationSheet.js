@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+
+/** Asks before a destructive action. Confirming calls `onConfirm`, then `onClose`. */
+export function ConfirmationSheet({ message, confirmTitle, onConfirm, onClose, ...sheetProps }) {
+  const { t } = useTranslation();
+  const confirmAction = () => {
+    onConfirm();
+    onClose();
+  };
+  return (
+    <BottomSheet onClose={onClose} {...sheetProps}>
+      <AppText color={colors.bodyText}>{message}</AppText>
+      <View style={styles.buttons}>
+        <Button title={t('common.cancel')} onPress={onClose} style={styles.button} />
+        <Button
+          variant="destructive"
+          title={confirmTitle}
+          onPress={confirmAction}
+          style={styles.button}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.md },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, MIN_TARGET_SIZE, spacing } from '../../constants/theme';
+import { useLanguage } from '../../hooks/useLanguage';
+import { formatDate } from '../../lib/dates';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { PressableControl } from '../PressableControl';
+
+/** A saved record: its name, `summary`, date and menu button, with `children` as its picture. */
+export function RecordRow({ record, summary, onPress, onMenuPress, children }) {
+  const { t } = useTranslation();
+  const date = formatDate(record.updatedAt, useLanguage());
+  return (
+    <Card testID="record-row">
+      <PressableControl
+        label={record.name}
+        accessibilityHint={`${summary}, ${date}`}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <AppText testID="record-name" variant="heading" style={styles.name}>
+          {record.name}
+        </AppText>
+        <AppText variant="secondary" color={colors.bodyText}>
+          {summary}
+        </AppText>
+        <View style={styles.footer}>
+          <View style={styles.preview}>{children}</View>
+          <AppText variant="secondary" color={colors.captionText}>
+            {date}
+          </AppText>
+        </View>
+      </PressableControl>
+      <IconButton
+        isPlain
+        icon="ellipsis-horizontal"
+        color={colors.bodyText}
+        label={t('storage.records.moreActions', { name: record.name })}
+        onPress={onMenuPress}
+        style={styles.menuButton}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  name: { marginRight: MIN_TARGET_SIZE - spacing.md },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+  preview: { flex: 1 },
+  menuButton: { position: 'absolute', top: 3, right: spacing.xs },
+});

@@ -1,0 +1,78 @@
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { colors } from '../../constants/theme';
+import { BottomSheet } from '../BottomSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+import { MenuRow } from '../MenuRow';
+import { NameSheet } from './NameSheet';
+
+/** The sheets that act on one `record`. `sheetName` is `menu`, `rename`, `delete` or null. */
+export function RecordSheets({
+  library,
+  record,
+  sheetName,
+  onSheetChange,
+  canDuplicate = false,
+  extraActions = [],
+}) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const closeSheet = () => onSheetChange(null);
+
+  const duplicateAction = {
+    icon: 'copy-outline',
+    title: t('storage.records.duplicate'),
+    onPress: ({ id }) => dispatch(library.duplicateRecord(id, randomUUID())),
+  };
+  const immediateActions = canDuplicate ? [duplicateAction, ...extraActions] : extraActions;
+
+  return (
+    <>
+      <BottomSheet title={record.name} isVisible={sheetName === 'menu'} onClose={closeSheet}>
+        <View>
+          <MenuRow
+            icon="pencil-outline"
+            title={t('storage.records.rename')}
+            onPress={() => onSheetChange('rename')}
+          />
+          {immediateActions.map(({ icon, title, onPress }) => (
+            <MenuRow
+              key={title}
+              icon={icon}
+              title={title}
+              onPress={() => {
+                closeSheet();
+                onPress(record);
+              }}
+            />
+          ))}
+          <MenuRow
+            icon="trash-outline"
+            title={t('storage.records.delete')}
+            color={colors.errorText}
+            onPress={() => onSheetChange('delete')}
+          />
+        </View>
+      </BottomSheet>
+      <NameSheet
+        title={t('storage.records.rename')}
+        isVisible={sheetName === 'rename'}
+        initialName={record.name}
+        library={library}
+        recordId={record.id}
+        onSubmit={(name) => dispatch(library.renameRecord(record.id, name))}
+        onClose={closeSheet}
+      />
+      <ConfirmationSheet
+        title={t('storage.records.deleteTitle', { name: record.name })}
+        isVisible={sheetName === 'delete'}
+        message={t('storage.records.deleteMessage')}
+        confirmTitle={t('storage.records.delete')}
+        onConfirm={() => dispatch(library.deleteRecord(record.id))}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}
