@@ -1,7 +1,14 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDispatch } from 'react-redux';
 import { TABS_ROUTE_NAME } from '../constants/routes';
 import { colors } from '../constants/theme';
+import { PresetsScreen } from '../screens/presets/PresetsScreen';
+import { screenOpened } from '../store/settingsSlice';
 import { TabNavigator } from './TabNavigator';
 
 const RootStack = createNativeStackNavigator();
@@ -15,10 +22,19 @@ const navigationTheme = {
 const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootNavigator({ onReady }) {
+  const dispatch = useDispatch();
+  const navigationRef = useNavigationContainerRef();
+  const reportScreen = () => dispatch(screenOpened(navigationRef.getCurrentRoute().name));
   return (
-    <NavigationContainer theme={navigationTheme} onReady={onReady}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={onReady}
+      onStateChange={reportScreen}
+    >
       <RootStack.Navigator screenOptions={screenOptions}>
         <RootStack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
+        <RootStack.Screen name="Presets" component={PresetsScreen} />
       </RootStack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { auditionSlice } from './auditionSlice';
 import { deviceListeners } from './deviceListeners';
 import { startPersistence } from './persistence/startPersistence';
 import { storageSlice } from './persistence/storageSlice';
@@ -16,6 +17,7 @@ import { toastsSlice } from './toastsSlice';
 import { trainerSlice } from './trainerSlice';
 
 const reducer = combineSlices(
+  auditionSlice,
   playbackSlice,
   practiceSlice,
   presetLibrary.slice,

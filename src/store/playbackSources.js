@@ -1,3 +1,4 @@
+import { selectAuditionPlaybackConfig } from './auditionSlice';
 import { selectPracticePlaybackConfig } from './practiceSlice';
 
 /**
@@ -6,6 +7,7 @@ import { selectPracticePlaybackConfig } from './practiceSlice';
  * changes, so `sequence` and `transport` must be memoized. `routeName` is the source's own screen.
  */
 export const PLAYBACK_SOURCES = {
+  audition: { routeName: 'Settings', selectConfig: selectAuditionPlaybackConfig },
   practice: { routeName: 'Practice', selectConfig: selectPracticePlaybackConfig },
 };
 

@@ -7,6 +7,7 @@ import { PracticeDisplay } from './PracticeDisplay';
 import { PracticeOptions } from './PracticeOptions';
 import { PracticePickers } from './PracticePickers';
 import { PracticeTransport } from './PracticeTransport';
+import { PresetActions } from './PresetActions';
 import { TrainerRow } from './trainer/TrainerRow';
 import { TrainerSheet } from './trainer/TrainerSheet';
 
@@ -17,7 +18,14 @@ export function PracticeScreen() {
   const openTrainer = () => setIsTrainerOpen(true);
 
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Practice')} />} footer={<PracticeTransport />}>
+    <Screen
+      header={
+        <TabHeader title={t('common.tabs.Practice')}>
+          <PresetActions />
+        </TabHeader>
+      }
+      footer={<PracticeTransport />}
+    >
       <ScreenScrollView testID="practice-content">
         <PracticeDisplay playhead={playhead} />
         <PracticePickers onOpenTrainer={openTrainer} />

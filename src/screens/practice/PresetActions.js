@@ -1,0 +1,52 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { NameSheet } from '../../components/records/NameSheet';
+import { colors } from '../../constants/theme';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { formatPresetSummary, suggestPresetName } from '../../lib/setupLabels';
+import { selectPracticeConfig } from '../../store/practiceSlice';
+import { presetLibrary, savePreset } from '../../store/presetsSlice';
+
+function SavePresetSheet({ isVisible, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const config = useSelector(selectPracticeConfig);
+  const trainer = useSelector((state) => state.trainer);
+  return (
+    <NameSheet
+      title={t('presets.save')}
+      isVisible={isVisible}
+      initialName={suggestPresetName(t, config)}
+      library={presetLibrary}
+      onSubmit={(name) => dispatch(savePreset(randomUUID(), name))}
+      onClose={onClose}
+    >
+      <AppText variant="secondary" color={colors.captionText}>
+        {formatPresetSummary(t, { config, trainer })}
+      </AppText>
+    </NameSheet>
+  );
+}
+
+/** The "Save preset" and "Presets" buttons of Practice's header. */
+export function PresetActions() {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Button
+        isCompact
+        variant="accent"
+        title={t('presets.save')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Button isCompact title={t('presets.title')} onPress={() => openScreen('Presets')} />
+      <SavePresetSheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}

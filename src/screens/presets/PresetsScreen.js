@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { EmptyListView } from '../../components/EmptyListView';
+import { GestureDots } from '../../components/GestureDots';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { RecordList } from '../../components/records/RecordList';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { formatPresetSummary } from '../../lib/setupLabels';
+import { getTala } from '../../lib/talas';
+import { loadPreset, presetLibrary } from '../../store/presetsSlice';
+
+export function PresetsScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const openScreen = useOpenScreen();
+
+  const openPreset = (preset) => {
+    dispatch(loadPreset(preset));
+    openScreen('Practice');
+  };
+
+  return (
+    <Screen header={<StackHeader title={t('presets.title')} />}>
+      <RecordList
+        library={presetLibrary}
+        formatSummary={formatPresetSummary}
+        renderPreview={({ config }) => <GestureDots tala={getTala({ talaId: config.talaId })} />}
+        onOpen={openPreset}
+        emptyView={
+          <EmptyListView
+            icon="bookmark-outline"
+            title={t('presets.empty')}
+            action={{ title: t('presets.openPractice'), onPress: () => openScreen('Practice') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
