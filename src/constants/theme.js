@@ -53,7 +53,7 @@ export const radii = { mark: 6, control: 12, card: 18, sheet: 24, pill: 999 };
 export const iconSizes = { sm: 15, md: 20, lg: 24, xl: 30 };
 
 /** Height of the hand for each `handSize` setting. */
-export const handHeights = { s: 104, m: 136, l: 160 };
+export const handHeights = { s: 112, m: 142, l: 164 };
 
 export const MIN_TARGET_SIZE = 44;
 

@@ -3,7 +3,12 @@ import which from 'which';
 /** Playwright launch options for the Chromium in CHROMIUM_PATH, or else on the PATH. */
 export const LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-  args: ['--disable-quic', '--disable-background-networking', '--disable-component-update'],
+  args: [
+    '--disable-quic',
+    '--font-render-hinting=none',
+    '--disable-background-networking',
+    '--disable-component-update',
+  ],
 };
 
 /** Phone sizes in points, with their status bar and home bar. */

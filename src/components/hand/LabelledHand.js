@@ -39,5 +39,5 @@ export const LabelledHand = memo(function LabelledHand({ gestures, playhead, hei
 
 const styles = StyleSheet.create({
   // Overlaps the transparent end of the wrist.
-  label: { marginTop: -4 },
+  label: { marginTop: -2 },
 });

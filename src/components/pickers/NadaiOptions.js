@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { GATI_NADAIS, SPARSE_NADAIS } from '../../constants/music';
-import { colors } from '../../constants/theme';
-import { formatNadaiName, formatSyllables } from '../../lib/labels';
-import { getPhraseSyllables } from '../../lib/syllables';
-import { AppText } from '../AppText';
+import { colors, radii } from '../../constants/theme';
+import { formatNadaiName } from '../../lib/labels';
+import { listIntegers } from '../../lib/numbers';
 import { SectionLabel } from '../SectionLabel';
 import { OptionRow } from './OptionRow';
 
@@ -18,9 +18,11 @@ export function NadaiOptions({ nadai: selectedNadai, onChange }) {
       isSelected={nadai === selectedNadai}
       onPress={() => onChange(nadai)}
     >
-      <AppText variant="control" color={colors.phraseHighlight}>
-        {formatSyllables(t, getPhraseSyllables(nadai))}
-      </AppText>
+      <View style={styles.pulses}>
+        {listIntegers(0, nadai).map((index) => (
+          <View key={index} style={[styles.pulse, index === 0 && styles.firstPulse]} />
+        ))}
+      </View>
     </OptionRow>
   );
   return (
@@ -31,3 +33,10 @@ export function NadaiOptions({ nadai: selectedNadai, onChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Every row is one beat wide, so that the nadais can be compared.
+  pulses: { width: 168, flexDirection: 'row', gap: 3 },
+  pulse: { flex: 1, height: 8, borderRadius: radii.mark, backgroundColor: colors.inactiveFill },
+  firstPulse: { backgroundColor: colors.phraseHighlight },
+});

@@ -27,26 +27,32 @@ export function PracticeOptions() {
         options={PHRASE_MODES.map((value) => ({ value, title: t(`music.phraseModes.${value}`) }))}
         value={phraseMode}
         onChange={createChangeHandler('phraseMode')}
-        style={styles.control}
+        style={styles.wideControl}
       />
       <ToggleSegment
         title={t('practice.drone', { pitch: formatPitch(dronePitch) })}
         isOn={droneOn}
         onChange={createChangeHandler('droneOn')}
-        style={styles.control}
+        style={styles.narrowControl}
       />
       <SpeedControl
         nadai={nadai}
         speed={speed}
         onChange={createChangeHandler('speed')}
-        style={styles.control}
+        style={styles.wideControl}
       />
-      <SoundControl sound={sound} onChange={createChangeHandler('sound')} style={styles.control} />
+      <SoundControl
+        sound={sound}
+        onChange={createChangeHandler('sound')}
+        style={styles.narrowControl}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  control: { flexGrow: 1, flexShrink: 1 },
+  // Two aligned columns; a control whose text does not fit wraps onto its own row.
+  wideControl: { flexGrow: 1, flexShrink: 1, minWidth: '61%' },
+  narrowControl: { flexGrow: 1, flexShrink: 1, minWidth: '36.5%' },
 });
