@@ -7,6 +7,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDispatch } from 'react-redux';
 import { TABS_ROUTE_NAME } from '../constants/routes';
 import { colors } from '../constants/theme';
+import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
+import { LessonListScreen } from '../screens/lessonList/LessonListScreen';
+import { LessonPlayerScreen } from '../screens/lessonPlayer/LessonPlayerScreen';
 import { PresetsScreen } from '../screens/presets/PresetsScreen';
 import { screenOpened } from '../store/settingsSlice';
 import { TabNavigator } from './TabNavigator';
@@ -34,6 +37,9 @@ export function RootNavigator({ onReady }) {
     >
       <RootStack.Navigator screenOptions={screenOptions}>
         <RootStack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
+        <RootStack.Screen name="LessonList" component={LessonListScreen} />
+        <RootStack.Screen name="LessonPlayer" component={LessonPlayerScreen} />
+        <RootStack.Screen name="Glossary" component={GlossaryScreen} />
         <RootStack.Screen name="Presets" component={PresetsScreen} />
       </RootStack.Navigator>
     </NavigationContainer>

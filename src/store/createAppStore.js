@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { auditionSlice } from './auditionSlice';
 import { deviceListeners } from './deviceListeners';
+import { lessonSlice } from './lessonSlice';
 import { startPersistence } from './persistence/startPersistence';
 import { storageSlice } from './persistence/storageSlice';
 import { playbackListeners } from './playbackListeners';
@@ -12,15 +13,18 @@ import {
 } from './playbackSlice';
 import { practiceSlice } from './practiceSlice';
 import { presetLibrary } from './presetsSlice';
+import { progressSlice } from './progressSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastsSlice } from './toastsSlice';
 import { trainerSlice } from './trainerSlice';
 
 const reducer = combineSlices(
   auditionSlice,
+  lessonSlice,
   playbackSlice,
   practiceSlice,
   presetLibrary.slice,
+  progressSlice,
   settingsSlice,
   storageSlice,
   toastsSlice,

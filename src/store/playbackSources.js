@@ -1,4 +1,5 @@
 import { selectAuditionPlaybackConfig } from './auditionSlice';
+import { selectLessonPlaybackConfig } from './lessonSlice';
 import { selectPracticePlaybackConfig } from './practiceSlice';
 
 /**
@@ -8,6 +9,7 @@ import { selectPracticePlaybackConfig } from './practiceSlice';
  */
 export const PLAYBACK_SOURCES = {
   audition: { routeName: 'Settings', selectConfig: selectAuditionPlaybackConfig },
+  lesson: { routeName: 'LessonPlayer', selectConfig: selectLessonPlaybackConfig },
   practice: { routeName: 'Practice', selectConfig: selectPracticePlaybackConfig },
 };
 

@@ -2,6 +2,7 @@ import { engineConfigSchema } from '../../lib/engineConfig';
 import { trainerOptionsSchema } from '../../lib/trainer/trainerOptions';
 import { practiceLoaded, selectPracticeConfig } from '../practiceSlice';
 import { presetLibrary } from '../presetsSlice';
+import { progressStoredField } from '../progressSlice';
 import { settingsStoredField } from '../settingsSlice';
 import { trainerLoaded } from '../trainerSlice';
 import { defineStoredObject } from './defineStoredField';
@@ -25,6 +26,7 @@ const trainerStoredField = defineStoredObject({
 /** Everything that survives a relaunch. docs/stored-data.md gives the formats. */
 export const STORED_FIELDS = [
   presetLibrary.storedField,
+  progressStoredField,
   settingsStoredField,
   practiceStoredField,
   trainerStoredField,

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { colors, radii, spacing } from '../constants/theme';
+import { LESSONS } from '../lib/lessons/lessons';
+import { isLessonDone } from '../lib/lessons/progress';
+import { selectDoneLessonCount, selectProgress } from '../store/progressSlice';
+import { AppText } from './AppText';
+
+/** The count of done lessons, above a bar with a segment for each lesson. */
+export function LessonProgress({ style }) {
+  const { t } = useTranslation();
+  const progress = useSelector(selectProgress);
+  const doneCount = useSelector(selectDoneLessonCount);
+  return (
+    <View style={[styles.summary, style]}>
+      <AppText variant="value">
+        {t('lessons.progressLabel', { doneCount, lessonCount: LESSONS.length })}
+      </AppText>
+      <View style={styles.bar}>
+        {LESSONS.map(({ id }) => (
+          <View
+            key={id}
+            style={[styles.segment, isLessonDone(progress, id) && styles.doneSegment]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  bar: { flexDirection: 'row', gap: 2 },
+  segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.outlineColor },
+  doneSegment: { backgroundColor: colors.phraseHighlight },
+});

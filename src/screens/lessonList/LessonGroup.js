@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Card } from '../../components/Card';
+import { SectionLabel } from '../../components/SectionLabel';
+import { colors, spacing } from '../../constants/theme';
+import { formatLessonGroup } from '../../lib/lessons/lessonLabels';
+import { LESSONS } from '../../lib/lessons/lessons';
+import { isLessonDone } from '../../lib/lessons/progress';
+import { selectProgress } from '../../store/progressSlice';
+import { LessonRow } from './LessonRow';
+
+/** The lessons of `group`, under its name and its count of done lessons. */
+export function LessonGroup({ group, nextLesson, onLayout }) {
+  const { t } = useTranslation();
+  const progress = useSelector(selectProgress);
+  const lessons = LESSONS.filter((lesson) => lesson.group === group);
+  const doneLessons = lessons.filter((lesson) => isLessonDone(progress, lesson.id));
+  return (
+    <View onLayout={onLayout} style={styles.group}>
+      <SectionLabel
+        title={formatLessonGroup(t, group)}
+        detail={t('lessons.progress', {
+          doneCount: doneLessons.length,
+          lessonCount: lessons.length,
+        })}
+      />
+      <Card style={styles.rows}>
+        {lessons.map((lesson, index) => (
+          <LessonRow
+            key={lesson.id}
+            lesson={lesson}
+            isDone={doneLessons.includes(lesson)}
+            isNext={lesson === nextLesson}
+            style={index > 0 && styles.dividedRow}
+          />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  rows: { overflow: 'hidden' },
+  dividedRow: { borderTopWidth: 1, borderTopColor: colors.outlineColor },
+});

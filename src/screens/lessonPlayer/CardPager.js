@@ -1,0 +1,86 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { colors, spacing } from '../../constants/theme';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { formatLessonTitle } from '../../lib/lessons/lessonLabels';
+import { clampNumber } from '../../lib/numbers';
+import { CardNavigation } from './CardNavigation';
+import { LessonCard } from './LessonCard';
+
+const KIND_COLORS = { mistake: colors.actionFill, goal: colors.successText };
+
+/** The title of `lesson` and its cards, paged by swipe or button. As tall as its tallest card. */
+export function CardPager({ lesson, timeline, isDone }) {
+  const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const scrollView = useRef(null);
+  const [pageWidth, onLayout] = useLayoutWidth();
+  const [cardIndex, setCardIndex] = useState(0);
+  const { cards } = lesson;
+  const formatKind = (index) => t(`lessons.cardKinds.${cards[index].kind}`);
+
+  const updateCardIndex = ({ nativeEvent: { contentOffset } }) =>
+    setCardIndex(clampNumber(Math.round(contentOffset.x / pageWidth), 0, cards.length - 1));
+  const scrollToCard = (index) => {
+    scrollView.current.scrollTo({ x: index * pageWidth, animated: !isMotionReduced });
+    AccessibilityInfo.announceForAccessibility(formatKind(index));
+  };
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <AppText
+          variant="label"
+          color={KIND_COLORS[cards[cardIndex].kind] ?? colors.phraseHighlight}
+        >
+          {formatKind(cardIndex)}
+        </AppText>
+        <AppText variant="subtitle" role="heading">
+          {formatLessonTitle(t, lesson)}
+        </AppText>
+      </View>
+      <ScrollView
+        ref={scrollView}
+        testID="lesson-cards"
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onLayout={onLayout}
+        onScroll={updateCardIndex}
+      >
+        {pageWidth > 0 &&
+          cards.map((card, index) => (
+            <View
+              key={card.kind}
+              testID="lesson-card"
+              aria-hidden={index !== cardIndex}
+              style={[styles.page, { width: pageWidth }]}
+            >
+              <LessonCard
+                lesson={lesson}
+                timeline={timeline}
+                card={card}
+                width={pageWidth - 2 * spacing.lg}
+              />
+            </View>
+          ))}
+      </ScrollView>
+      <CardNavigation
+        lesson={lesson}
+        isDone={isDone}
+        cardIndex={cardIndex}
+        onCardRequest={scrollToCard}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
+  page: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { Card } from '../../components/Card';
+import { BeatGrid } from '../../components/beatGrid/BeatGrid';
+import { LabelledHand } from '../../components/hand/LabelledHand';
+import { CurrentSyllable } from '../../components/recitation/CurrentSyllable';
+import { PositionLabel } from '../../components/recitation/PositionLabel';
+import { Recitation } from '../../components/recitation/Recitation';
+import { TurnIndicator } from '../../components/recitation/TurnIndicator';
+import { handHeights, spacing } from '../../constants/theme';
+import { useAudibleCycle } from '../../hooks/useAudibleCycle';
+import { useCyclePulses } from '../../hooks/useCyclePulses';
+import { usePlayhead } from '../../hooks/usePlayhead';
+import { isRecitationDense } from '../../lib/engineConfig';
+import { hasRepeatTurns } from '../../lib/trainer/trainerSequence';
+import { selectLessonSequence, selectLessonTempo } from '../../store/lessonSlice';
+import { TwoLanes } from './lanes/TwoLanes';
+
+// Relative to Practice, to leave room for the cards.
+const HAND_SCALE = 0.8;
+
+function LessonRecitation({ timeline, isCadence, playhead }) {
+  const isMotionReduced = useReducedMotion();
+  const isDense = useSelector((state) =>
+    isRecitationDense(timeline.pulsesPerBeat, selectLessonTempo(state)),
+  );
+  // A cadence has several groups, and Recitation can follow the playhead through only one.
+  if (isCadence && !isMotionReduced) return <CurrentSyllable playhead={playhead} />;
+  const { syllables } = timeline.blocks[timeline.groupRoles.indexOf('statement')];
+  return <Recitation syllables={syllables} isDense={isDense} playhead={playhead} />;
+}
+
+/** The hand and the recitation of `lesson`, above its beat grid or its two lanes. */
+export function LessonDisplay({ lesson, timeline }) {
+  const playhead = usePlayhead('lesson');
+  const selectedSequence = useSelector(selectLessonSequence);
+  const handHeight = useSelector((state) => handHeights[state.settings.handSize] * HAND_SCALE);
+  const { sequence, cycleIndex, sequenceCycleIndex } = useAudibleCycle(selectedSequence, playhead);
+  const pulses = useCyclePulses(sequence, sequenceCycleIndex);
+  const { tala } = sequence;
+  const timelineProps = { timeline, playhead, isCadence: Boolean(lesson.cadence) };
+
+  return (
+    <Card style={styles.display}>
+      <View style={styles.handRow}>
+        <LabelledHand gestures={tala.gestures} playhead={playhead} height={handHeight} />
+        <View style={styles.readout}>
+          {hasRepeatTurns(sequence) ? (
+            <TurnIndicator sequence={sequence} playhead={playhead} />
+          ) : (
+            <PositionLabel cycleIndex={cycleIndex} beatCount={tala.beats} playhead={playhead} />
+          )}
+          <LessonRecitation {...timelineProps} />
+        </View>
+      </View>
+      {lesson.lanes === 2 ? (
+        <TwoLanes {...timelineProps} />
+      ) : (
+        <BeatGrid tala={tala} pulses={pulses} playhead={playhead} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  handRow: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: '8%',
+    paddingBottom: spacing.xs,
+  },
+  readout: { flex: 1 },
+});

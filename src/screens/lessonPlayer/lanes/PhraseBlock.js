@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { applyOpacity, colors } from '../../../constants/theme';
+import { formatSyllable } from '../../../lib/labels';
+import { BLOCK_INSET, BLOCK_RADIUS, LANE_HEIGHT, ROLE_COLORS } from './laneStyles';
+
+const TEXT_SIZES = [
+  { minPulseWidth: 36, variant: 'value' },
+  { minPulseWidth: 25, variant: 'control' },
+  { minPulseWidth: 0, variant: 'diagram' },
+];
+
+/** One group of `syllables`, each `pulseWidth` wide, in the colour of `groupRole`. */
+export function PhraseBlock({
+  syllables,
+  pulseWidth,
+  groupRole = 'statement',
+  hasAccent = true,
+  isAudible = false,
+  style,
+}) {
+  const { t } = useTranslation();
+  const color = ROLE_COLORS[groupRole];
+  const { variant } = TEXT_SIZES.find(({ minPulseWidth }) => pulseWidth >= minPulseWidth);
+  return (
+    <View style={[styles.block, { width: syllables.length * pulseWidth }, style]}>
+      <View style={[styles.fill, { backgroundColor: applyOpacity(color, isAudible ? 1 : 0.15) }]} />
+      {groupRole !== 'silence' &&
+        syllables.map((syllable, index) => (
+          <AppText
+            key={index}
+            variant={variant}
+            weight={hasAccent && index === 0 ? 'heavy' : 'regular'}
+            color={isAudible ? colors.actionText : color}
+            align="center"
+            maxFontSizeMultiplier={1}
+            // Twice as wide as its pulse, so that a long syllable overhangs and never wraps.
+            style={[styles.syllable, { left: (index - 0.5) * pulseWidth, width: 2 * pulseWidth }]}
+          >
+            {formatSyllable(t, syllable)}
+          </AppText>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { height: LANE_HEIGHT, justifyContent: 'center' },
+  fill: { flex: 1, marginHorizontal: BLOCK_INSET, borderRadius: BLOCK_RADIUS },
+  syllable: { position: 'absolute' },
+});

@@ -1,0 +1,153 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { colors, iconSizes, spacing } from '../../../constants/theme';
+import { formatNadaiName, formatSyllables } from '../../../lib/labels';
+import { listBlocksInRange } from '../../../lib/lessons/timeline';
+import { sumNumbers } from '../../../lib/numbers';
+import { LaneStrip } from '../lanes/LaneStrip';
+import { PhraseBlock } from '../lanes/PhraseBlock';
+import { LANE_HEIGHT } from '../lanes/laneStyles';
+import { useTimeline } from '../useTimeline';
+import { Figure, FigureCaption } from './Figure';
+
+const MAX_PULSE_WIDTH = 64;
+const ROW_TITLE_WIDTH = 68;
+const ROW_HEIGHT = 28;
+
+/** Returns the syllables of `beatCount` beats of `timeline` from the index `startBeat`. */
+function listSyllables(timeline, startBeat, beatCount) {
+  const startPulse = startBeat * timeline.pulsesPerBeat;
+  const endPulse = startPulse + beatCount * timeline.pulsesPerBeat;
+  const blocks = listBlocksInRange(timeline, startPulse, endPulse);
+  const offset = blocks[0].startPulse;
+  return blocks.flatMap((block) => block.syllables).slice(startPulse - offset, endPulse - offset);
+}
+
+/** A still excerpt of the two lanes. */
+export function LanesPicture({ timeline, startBeat, beatCount, width }) {
+  const { t } = useTranslation();
+  const syllables = listSyllables(timeline, startBeat, beatCount);
+  return (
+    <Figure label={formatSyllables(t, syllables)} style={styles.excerpt}>
+      <LaneStrip
+        timeline={timeline}
+        startBeat={startBeat}
+        beatCount={beatCount}
+        pulseWidth={Math.min(MAX_PULSE_WIDTH, width / syllables.length)}
+      />
+    </Figure>
+  );
+}
+
+/** The phrase split into words of `wordLengths` syllables. */
+export function WordsPicture({ timeline, wordLengths, width }) {
+  const { t } = useTranslation();
+  const { syllables } = timeline.blocks[0];
+  const separatorsWidth = (wordLengths.length - 1) * iconSizes.md;
+  const pulseWidth = Math.min(MAX_PULSE_WIDTH, (width - separatorsWidth) / syllables.length);
+  const words = wordLengths.map((length, index) => {
+    const startIndex = sumNumbers(wordLengths.slice(0, index));
+    return syllables.slice(startIndex, startIndex + length);
+  });
+  return (
+    <Figure label={words.map((word) => formatSyllables(t, word)).join(' + ')} style={styles.words}>
+      {words.map((word, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Icon name="add" color={colors.bodyText} style={styles.separator} />}
+          <View style={styles.stack}>
+            <PhraseBlock syllables={word} pulseWidth={pulseWidth} hasAccent={index === 0} />
+            <FigureCaption variant="value" color={colors.titleText}>
+              {word.length}
+            </FigureCaption>
+          </View>
+        </Fragment>
+      ))}
+    </Figure>
+  );
+}
+
+/** One beat's worth of `groups` of syllables beside a `title`. What passes the beat is cut off. */
+function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width }) {
+  const { t } = useTranslation();
+  const syllables = groups.flat().slice(0, pulsesPerBeat);
+  return (
+    <Figure label={`${title}: ${formatSyllables(t, syllables)}`} style={[styles.row, { width }]}>
+      <FigureCaption align="left" color={titleColor} style={styles.rowTitle}>
+        {title}
+      </FigureCaption>
+      {groups.map((group, index) => (
+        <PhraseBlock
+          key={index}
+          syllables={group}
+          groupRole={groupRole}
+          pulseWidth={(width - ROW_TITLE_WIDTH) / pulsesPerBeat}
+          style={styles.rowBlock}
+        />
+      ))}
+    </Figure>
+  );
+}
+
+function ComparisonRow({ lesson, config, width }) {
+  const { t } = useTranslation();
+  const timeline = useTimeline(lesson, config);
+  const { pulsesPerBeat } = timeline;
+  return (
+    <BeatRow
+      title={
+        config.speed ? t(`music.shortSpeeds.${config.speed}`) : formatNadaiName(t, config.nadai)
+      }
+      groups={listBlocksInRange(timeline, 0, pulsesPerBeat).map((block) => block.syllables)}
+      pulsesPerBeat={pulsesPerBeat}
+      width={width}
+    />
+  );
+}
+
+/** The first beat of `lesson` under each of `rows`, a change of its `nadai` or of its `speed`. */
+export function ComparisonPicture({ lesson, rows, width }) {
+  return (
+    <View style={styles.stack}>
+      {rows.map((config, index) => (
+        <ComparisonRow key={index} lesson={lesson} config={config} width={width} />
+      ))}
+    </View>
+  );
+}
+
+/** The first beat as it should sound, above the same beat squeezed by a gap at its end. */
+export function AddedGapPicture({ timeline, width }) {
+  const { t } = useTranslation();
+  const syllables = listSyllables(timeline, 0, 1);
+  return (
+    <View style={styles.stack}>
+      <BeatRow
+        title={t('lessons.pictures.even')}
+        titleColor={colors.successText}
+        groups={[syllables]}
+        pulsesPerBeat={syllables.length}
+        width={width}
+      />
+      <BeatRow
+        title={t('lessons.pictures.rushed')}
+        titleColor={colors.errorText}
+        groups={[syllables]}
+        groupRole="gap"
+        pulsesPerBeat={syllables.length + 1}
+        width={width}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  excerpt: { alignSelf: 'center', overflow: 'hidden' },
+  stack: { gap: spacing.xs },
+  words: { flexDirection: 'row', justifyContent: 'center' },
+  separator: { marginTop: (LANE_HEIGHT - iconSizes.md) / 2 },
+  row: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
+  rowTitle: { width: ROW_TITLE_WIDTH, flexShrink: 0 },
+  rowBlock: { height: ROW_HEIGHT },
+});
