@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDispatch } from 'react-redux';
 import { TABS_ROUTE_NAME } from '../constants/routes';
 import { colors } from '../constants/theme';
+import { AboutScreen } from '../screens/about/AboutScreen';
 import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
 import { LessonListScreen } from '../screens/lessonList/LessonListScreen';
 import { LessonPlayerScreen } from '../screens/lessonPlayer/LessonPlayerScreen';
@@ -41,6 +42,7 @@ export function RootNavigator({ onReady }) {
         <RootStack.Screen name="LessonPlayer" component={LessonPlayerScreen} />
         <RootStack.Screen name="Glossary" component={GlossaryScreen} />
         <RootStack.Screen name="Presets" component={PresetsScreen} />
+        <RootStack.Screen name="About" component={AboutScreen} />
       </RootStack.Navigator>
     </NavigationContainer>
   );

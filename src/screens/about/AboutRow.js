@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { colors, spacing } from '../../constants/theme';
+
+/** A titled paragraph beside an icon, with `children` under it. */
+export function AboutRow({ icon, iconColor, title, detail, children }) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} color={iconColor} />
+      <View style={styles.text}>
+        <AppText variant="value">{title}</AppText>
+        <AppText variant="secondary" color={colors.bodyText}>
+          {detail}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 14 },
+  text: { flex: 1, gap: 2 },
+});
