@@ -16,7 +16,7 @@ function ClockDigit({ totalSeconds, unitSeconds, base }) {
   const digit = useDerivedValue(() => Math.floor(totalSeconds.value / unitSeconds) % base);
   return (
     <IndexedStack
-      testID="timer-digit"
+      testID={`timer-digit-${unitSeconds}`}
       index={digit}
       height={typography.heading.lineHeight}
       style={styles.digit}
