@@ -1,0 +1,109 @@
+import { formatNadaiName, formatSyllables, formatTalaName, joinLabels } from '../labels';
+import { getTala } from '../talas';
+import { countTotalUnits, getLandingGrid } from './phrase';
+import { getTileSteps } from './tiles';
+import {
+  countWaitPulses,
+  findLanding,
+  measureSpan,
+  measureTargetDistance,
+  schedulePhrase,
+} from './timing';
+
+// Each function that takes `t` takes i18next's translation function.
+
+const FRACTION_GLYPHS = { '1/2': '½', '1/3': '⅓', '2/3': '⅔', '1/4': '¼', '3/4': '¾' };
+const MAX_QUOTED_LENGTH = 30;
+
+function findGreatestCommonDivisor(first, second) {
+  return second === 0 ? first : findGreatestCommonDivisor(second, first % second);
+}
+
+/** Returns a fraction that is not whole as a mixed number, such as "3¾" or "6 3/16". */
+function formatMixedNumber(numerator, denominator) {
+  const divisor = findGreatestCommonDivisor(numerator, denominator);
+  const fraction = `${(numerator % denominator) / divisor}/${denominator / divisor}`;
+  const wholePart = Math.floor(numerator / denominator) || '';
+  return `${wholePart}${FRACTION_GLYPHS[fraction] ?? `\u00a0${fraction}`}`.trim();
+}
+
+/** `unit` is `beat` or `cycle`. */
+function formatDuration(t, unit, numerator, denominator) {
+  const count = numerator / denominator;
+  if (Number.isInteger(count)) return t(`music.${unit}Count`, { count });
+  if (count === 0.5) return t(`explorer.span.${unit}.half`);
+  const number = formatMixedNumber(numerator, denominator);
+  return t(`explorer.span.${unit}.${count < 1 ? 'fraction' : 'mixed'}`, { number });
+}
+
+/** Returns the cycles and beats from the start of `phrase` to its landing. */
+export function formatSpan(t, phrase) {
+  const { numerator, denominator } = measureSpan(schedulePhrase(phrase));
+  return joinLabels(
+    formatDuration(t, 'cycle', numerator, denominator * getTala(phrase).beats),
+    formatDuration(t, 'beat', numerator, denominator),
+  );
+}
+
+export function formatTotalUnits(t, phrase) {
+  const units = t('explorer.unitCount', { count: countTotalUnits(phrase) });
+  return phrase.repeatCount > 1 ? `${units} × ${phrase.repeatCount}` : units;
+}
+
+export function formatPhraseTala(t, { talaId, kalai }) {
+  const name = formatTalaName(t, talaId);
+  return kalai === 2 ? joinLabels(name, t('music.twoKalai')) : name;
+}
+
+export function formatPhraseSetup(t, phrase) {
+  return joinLabels(
+    formatPhraseTala(t, phrase),
+    formatNadaiName(t, phrase.nadai),
+    t(`music.shortSpeeds.${phrase.speed}`),
+  );
+}
+
+/** Returns "beat 5" or "beat 2, pulse 3" for the pulse `offsetPulses` after samam. */
+export function formatCyclePosition(t, offsetPulses, { pulsesPerBeat }) {
+  const beatNumber = Math.floor(offsetPulses / pulsesPerBeat) + 1;
+  const pulseNumber = (offsetPulses % pulsesPerBeat) + 1;
+  const key = pulseNumber === 1 ? 'explorer.position.beat' : 'explorer.position.pulse';
+  return t(key, { beatNumber, pulseNumber });
+}
+
+/** Returns `{ isOnTarget, title, detail }`: where `phrase` lands, its miss and its silent waits. */
+export function describeLanding(t, phrase) {
+  const schedule = schedulePhrase(phrase);
+  const distance = measureTargetDistance(phrase, schedule);
+  const waitPulses = countWaitPulses(phrase, schedule);
+  const { offsetPulses } = findLanding(phrase, schedule);
+  const position = formatCyclePosition(t, offsetPulses, getLandingGrid(phrase));
+  const targetKey = `explorer.landing.${phrase.eduppuPulses > 0 ? 'eduppu' : 'samam'}`;
+  const isOnTarget = distance === 0;
+
+  const sentences = [];
+  if (!isOnTarget) {
+    const direction = distance > 0 ? 'short' : 'past';
+    sentences.push(t(`${targetKey}.${direction}`, { count: Math.abs(distance) }));
+  }
+  if (waitPulses > 0) sentences.push(t('explorer.landing.wait', { count: waitPulses }));
+  return {
+    isOnTarget,
+    title: t(isOnTarget ? `${targetKey}.onTarget` : 'explorer.landing.offTarget', { position }),
+    detail: sentences.join(' ') || null,
+  };
+}
+
+/** Returns the syllables of `tile`, or the word for a silent rest. */
+export function formatTileText(t, tile) {
+  const isSilent = tile.kind === 'rest' && !tile.steps;
+  return isSilent ? t('explorer.tile.rest') : formatSyllables(t, getTileSteps(tile));
+}
+
+/** Returns the message of a PhraseTextError. */
+export function formatTextError(t, { code, details }) {
+  const { text = '' } = details;
+  const quotedText =
+    text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+  return t(`explorer.textErrors.${code}`, { ...details, text: quotedText });
+}
