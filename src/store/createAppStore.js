@@ -1,9 +1,12 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { auditionSlice } from './auditionSlice';
 import { deviceListeners } from './deviceListeners';
+import { explorerStopListener } from './explorerPlayback';
+import { explorerSlice } from './explorerSlice';
 import { lessonSlice } from './lessonSlice';
 import { startPersistence } from './persistence/startPersistence';
 import { storageSlice } from './persistence/storageSlice';
+import { phraseLibrary } from './phrasesSlice';
 import { playbackListeners } from './playbackListeners';
 import {
   playbackEnded,
@@ -20,7 +23,9 @@ import { trainerSlice } from './trainerSlice';
 
 const reducer = combineSlices(
   auditionSlice,
+  explorerSlice,
   lessonSlice,
+  phraseLibrary.slice,
   playbackSlice,
   practiceSlice,
   presetLibrary.slice,
@@ -31,7 +36,7 @@ const reducer = combineSlices(
   trainerSlice,
 );
 
-const listeners = [...playbackListeners, ...deviceListeners];
+const listeners = [...playbackListeners, ...deviceListeners, explorerStopListener];
 
 /** Creates the store and starts loading. Thunks and listeners receive `services` as `extra`. */
 export function createAppStore(services) {

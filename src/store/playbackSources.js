@@ -1,4 +1,5 @@
 import { selectAuditionPlaybackConfig } from './auditionSlice';
+import { selectExplorerPlaybackConfig, selectTihaiPlaybackConfig } from './explorerPlayback';
 import { selectLessonPlaybackConfig } from './lessonSlice';
 import { selectPracticePlaybackConfig } from './practiceSlice';
 
@@ -10,6 +11,8 @@ import { selectPracticePlaybackConfig } from './practiceSlice';
 export const PLAYBACK_SOURCES = {
   audition: { routeName: 'Settings', selectConfig: selectAuditionPlaybackConfig },
   lesson: { routeName: 'LessonPlayer', selectConfig: selectLessonPlaybackConfig },
+  explorer: { routeName: 'Explorer', selectConfig: selectExplorerPlaybackConfig },
+  tihaiPreview: { routeName: 'Explorer', selectConfig: selectTihaiPlaybackConfig },
   practice: { routeName: 'Practice', selectConfig: selectPracticePlaybackConfig },
 };
 

@@ -1,5 +1,7 @@
 import { engineConfigSchema } from '../../lib/engineConfig';
 import { trainerOptionsSchema } from '../../lib/trainer/trainerOptions';
+import { explorerStoredField } from '../explorerSlice';
+import { phraseLibrary } from '../phrasesSlice';
 import { practiceLoaded, selectPracticeConfig } from '../practiceSlice';
 import { presetLibrary } from '../presetsSlice';
 import { progressStoredField } from '../progressSlice';
@@ -26,8 +28,10 @@ const trainerStoredField = defineStoredObject({
 /** Everything that survives a relaunch. docs/stored-data.md gives the formats. */
 export const STORED_FIELDS = [
   presetLibrary.storedField,
+  phraseLibrary.storedField,
   progressStoredField,
   settingsStoredField,
   practiceStoredField,
   trainerStoredField,
+  explorerStoredField,
 ];
