@@ -1,4 +1,5 @@
 import { formatNadaiName, formatSyllables, formatTalaName, joinLabels } from '../labels';
+import { truncateName } from '../names';
 import { getTala } from '../talas';
 import { countTotalUnits, getLandingGrid } from './phrase';
 import { getTileSteps } from './tiles';
@@ -50,7 +51,7 @@ export function formatTotalUnits(t, phrase) {
   return phrase.repeatCount > 1 ? `${units} × ${phrase.repeatCount}` : units;
 }
 
-export function formatPhraseTala(t, { talaId, kalai }) {
+function formatPhraseTala(t, { talaId, kalai }) {
   const name = formatTalaName(t, talaId);
   return kalai === 2 ? joinLabels(name, t('music.twoKalai')) : name;
 }
@@ -61,6 +62,19 @@ export function formatPhraseSetup(t, phrase) {
     formatNadaiName(t, phrase.nadai),
     t(`music.shortSpeeds.${phrase.speed}`),
   );
+}
+
+export function formatPhraseSummary(t, phrase) {
+  return joinLabels(
+    formatPhraseTala(t, phrase),
+    formatNadaiName(t, phrase.nadai),
+    formatTotalUnits(t, phrase),
+    t('playback.tempoValue', { tempoBpm: phrase.tempoBpm }),
+  );
+}
+
+export function formatDefaultName(t, phrase) {
+  return truncateName(joinLabels(formatTalaName(t, phrase.talaId), formatTotalUnits(t, phrase)));
 }
 
 /** Returns "beat 5" or "beat 2, pulse 3" for the pulse `offsetPulses` after samam. */
@@ -98,6 +112,15 @@ export function describeLanding(t, phrase) {
 export function formatTileText(t, tile) {
   const isSilent = tile.kind === 'rest' && !tile.steps;
   return isSilent ? t('explorer.tile.rest') : formatSyllables(t, getTileSteps(tile));
+}
+
+/** Returns the text that marks the nadai change of `tile` and its wait for a beat, or null. */
+export function formatTileNadai(t, { nadai }, waitPulses) {
+  const parts = [
+    nadai && formatNadaiName(t, nadai),
+    waitPulses > 0 && t('explorer.tile.wait', { pulseCount: waitPulses }),
+  ];
+  return joinLabels(...parts.filter(Boolean)) || null;
 }
 
 /** Returns the message of a PhraseTextError. */

@@ -56,6 +56,7 @@ export function layOutStrip(phrase, width) {
   };
 
   return {
+    totalBeats,
     beatWidth,
     trackBars: listDivisions(MIN_BAR_WIDTH),
     tileBars: schedule.entries.flatMap(({ tileIndex, start }) =>

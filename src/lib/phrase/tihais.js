@@ -12,9 +12,11 @@ import {
 } from './tiles';
 import { countPulsesUntil, isLandingOnTarget } from './timing';
 
+export const MAX_TIHAI_TILE_COUNT = 5;
+
 const SHORTEST_CADENCE = createCadenceTile(5);
 const LEAD_IN_UNITS = 8;
-const MAX_TIHAI_UNITS = 5 * MAX_TILE_UNITS;
+const MAX_TIHAI_UNITS = MAX_TIHAI_TILE_COUNT * MAX_TILE_UNITS;
 const DISTANCE_COUNT = 2;
 
 function listLeadInSyllables(units) {

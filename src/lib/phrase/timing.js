@@ -85,6 +85,15 @@ export function countPulsesUntil(pulseCount, targetPulseCount, pulsesPerCycle) {
   return (((targetPulseCount - pulseCount) % pulsesPerCycle) + pulsesPerCycle) % pulsesPerCycle;
 }
 
+/** Returns the silent pulses before each tile, the first time that it waits for a beat. */
+export function listTileWaits(phrase) {
+  const waits = phrase.items.map(() => 0);
+  for (const { tileIndex, waitPulses } of schedulePhrase(phrase).entries) {
+    waits[tileIndex] ||= waitPulses;
+  }
+  return waits;
+}
+
 /** Returns the silent pulses that nadai changes off the beat add to `phrase`. */
 export function countWaitPulses(phrase, schedule = schedulePhrase(phrase)) {
   const isBackToBackLoop = phrase.repeatCount === null && !isAnchoredToCycle(phrase);

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { describeLanding } from '../../lib/phrase/phraseLabels';
+import { Notice } from '../Notice';
+
+/** Says where `phrase` lands. With `onFix`, a miss offers Fix. */
+export function LandingNotice({ phrase, onFix }) {
+  const { t } = useTranslation();
+  if (phrase.items.length === 0) return null;
+
+  const { isOnTarget, title, detail } = describeLanding(t, phrase);
+  const fixAction = { title: t('explorer.fix.action'), onPress: onFix };
+  return (
+    <Notice
+      variant={isOnTarget ? 'success' : 'warning'}
+      title={title}
+      detail={detail}
+      action={onFix && !isOnTarget ? fixAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, colors, MIN_TARGET_SIZE, radii, spacing } from '../../constants/theme';
+import { formatTileNadai, formatTileText } from '../../lib/phrase/phraseLabels';
+import { getTileColor } from '../../lib/phrase/tileColor';
+import { AppText } from '../AppText';
+
+export const TILE_GAP = 6;
+const MAX_TEXT_SCALE = 1.5;
+
+/** A tile's units and syllables, with its nadai change and the `waitPulses` before it. */
+export function TileFace({ tile, waitPulses = 0 }) {
+  const { t } = useTranslation();
+  const color = getTileColor(tile);
+  const isRest = tile.kind === 'rest';
+  const nadaiText = formatTileNadai(t, tile, waitPulses);
+  const jatiStyle = {
+    borderColor: applyOpacity(color, 0.45),
+    backgroundColor: applyOpacity(color, 0.13),
+  };
+  return (
+    <View style={[styles.face, isRest ? styles.rest : jatiStyle]}>
+      <View style={styles.heading}>
+        <AppText variant="heading" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {tile.units}
+        </AppText>
+        {nadaiText && (
+          <View style={styles.nadai}>
+            <AppText variant="diagram" weight="bold" color={colors.actionText}>
+              {nadaiText}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <AppText
+        variant="secondary"
+        color={isRest ? colors.bodyText : colors.titleText}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      >
+        {formatTileText(t, tile)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    flexGrow: 1,
+    minWidth: MIN_TARGET_SIZE + spacing.xs,
+    paddingHorizontal: 9,
+    paddingTop: spacing.xs,
+    paddingBottom: 6,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  rest: { borderStyle: 'dashed', borderColor: colors.inactiveFill },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nadai: {
+    flexShrink: 1,
+    paddingHorizontal: 6,
+    borderRadius: radii.mark,
+    backgroundColor: colors.actionFill,
+  },
+});

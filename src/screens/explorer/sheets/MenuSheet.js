@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { MenuRow } from '../../../components/MenuRow';
+import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import { useSharePhrase } from '../../../hooks/useSharePhrase';
+import { selectDraftName } from '../../../store/explorerSelectors';
+import { selectDraft } from '../../../store/explorerSlice';
+
+function ShareRow({ onDone }) {
+  const { t } = useTranslation();
+  const sharePhrase = useSharePhrase();
+  const draft = useSelector(selectDraft);
+  const name = useSelector(selectDraftName);
+  return (
+    <MenuRow
+      icon="share-outline"
+      title={t('explorer.menu.share')}
+      isDisabled={draft.items.length === 0}
+      onPress={() => {
+        onDone();
+        sharePhrase(draft, name);
+      }}
+    />
+  );
+}
+
+export function MenuSheet({ sheetName, onOpenSheet, onClose }) {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  return (
+    <BottomSheet
+      title={t('explorer.menu.title')}
+      isVisible={sheetName === 'menu'}
+      onClose={onClose}
+    >
+      <View>
+        <MenuRow
+          hasChevron
+          icon="flag-outline"
+          title={t('explorer.placement.title')}
+          onPress={() => onOpenSheet('placement')}
+        />
+        <MenuRow
+          hasChevron
+          icon="create-outline"
+          title={t('explorer.import.title')}
+          onPress={() => {
+            onClose();
+            openScreen('PhraseImport');
+          }}
+        />
+        <ShareRow onDone={onClose} />
+      </View>
+    </BottomSheet>
+  );
+}

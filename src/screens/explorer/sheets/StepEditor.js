@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { MAX_TILE_UNITS } from '../../../constants/limits';
+import { colors, spacing } from '../../../constants/theme';
+import { formatSyllable, joinLabels } from '../../../lib/labels';
+import { SYLLABLE_IDS } from '../../../lib/syllables';
+
+/**
+ * The pulses of a tile above a keypad. A key sets the selected pulse and selects the next; after the
+ * last pulse, it appends one.
+ */
+export function StepEditor({ steps, onChange, onDone }) {
+  const { t } = useTranslation();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+
+  const writeStep = (step) => {
+    onChange([...steps.slice(0, selectedIndex), step, ...steps.slice(selectedIndex + 1)]);
+    setSelectedIndex(selectedIndex + 1);
+  };
+  const removeStep = () => {
+    const removedIndex = Math.min(selectedIndex, steps.length - 1);
+    onChange(steps.filter((step, index) => index !== removedIndex));
+    setSelectedIndex(removedIndex);
+  };
+  const isPastLimit = selectedIndex === MAX_TILE_UNITS;
+
+  const renderPulse = (index, title, label) => (
+    <Chip
+      key={index}
+      title={title}
+      label={label}
+      isSelected={index === selectedIndex}
+      onPress={() => setSelectedIndex(index)}
+      style={[styles.pulse, index !== selectedIndex && styles.unselectedPulse]}
+    />
+  );
+
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('explorer.tile.ownSyllables')} style={styles.row}>
+        {steps.map((step, index) => {
+          const text = step === null ? t('explorer.steps.gap') : formatSyllable(t, step);
+          const label = t('explorer.steps.pulse', { pulseNumber: index + 1, text });
+          return renderPulse(index, formatSyllable(t, step), label);
+        })}
+        {steps.length < MAX_TILE_UNITS &&
+          renderPulse(steps.length, '+', t('explorer.steps.newPulse'))}
+      </View>
+      <AppText variant="secondary" color={colors.bodyText} style={styles.hint}>
+        {joinLabels(
+          t('explorer.unitCount', { count: steps.length }),
+          t(isPastLimit ? 'explorer.steps.full' : 'explorer.steps.hint'),
+        )}
+      </AppText>
+      <View style={styles.row}>
+        {SYLLABLE_IDS.map((syllable) => (
+          <Button
+            key={syllable}
+            title={formatSyllable(t, syllable)}
+            isDisabled={isPastLimit}
+            onPress={() => writeStep(syllable)}
+            style={styles.syllableKey}
+          />
+        ))}
+      </View>
+      <View style={styles.row}>
+        <Button
+          title={t('explorer.steps.gap')}
+          isDisabled={isPastLimit}
+          onPress={() => writeStep(null)}
+          style={styles.commandKey}
+        />
+        <Button
+          icon="backspace-outline"
+          title={t('explorer.steps.remove')}
+          isDisabled={steps.length === 1}
+          onPress={removeStep}
+          style={styles.commandKey}
+        />
+        <Button
+          variant="primary"
+          title={t('common.done')}
+          onPress={onDone}
+          style={styles.commandKey}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  pulse: { paddingHorizontal: spacing.xs },
+  unselectedPulse: { backgroundColor: colors.screenBackground },
+  hint: { paddingVertical: spacing.xs },
+  syllableKey: { flexGrow: 1, flexBasis: '15%', paddingHorizontal: 0 },
+  commandKey: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

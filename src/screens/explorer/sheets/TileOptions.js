@@ -1,0 +1,128 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { MenuRow } from '../../../components/MenuRow';
+import { Notice } from '../../../components/Notice';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { StepperRow } from '../../../components/StepperRow';
+import { TileFace } from '../../../components/phrase/TileFace';
+import { MAX_TILE_UNITS } from '../../../constants/limits';
+import { colors, radii, spacing } from '../../../constants/theme';
+import { formatNadaiName } from '../../../lib/labels';
+import { hasRoomForTiles } from '../../../lib/phrase/phrase';
+import {
+  findTileForm,
+  getTileSteps,
+  listTileForms,
+  resizeTile,
+  setTileNadai,
+} from '../../../lib/phrase/tiles';
+import { listTileWaits } from '../../../lib/phrase/timing';
+import { tilesInserted } from '../../../store/explorerSlice';
+import { deleteTile, shiftTile } from '../../../store/explorerThunks';
+
+/** The options of the tile at `index` of `phrase`. `onChange` receives the changed tile. */
+export function TileOptions({ phrase, index, onChange, onOpenSheet, onDone }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const tile = phrase.items[index];
+  const waitPulses = listTileWaits(phrase)[index];
+  const forms = listTileForms(tile.units);
+
+  const changeForm = (formId) => {
+    const { createTile } = forms.find((form) => form.id === formId);
+    onChange(setTileNadai(createTile(tile.units), tile.nadai));
+  };
+  const dispatchAndClose = (action) => {
+    onDone();
+    dispatch(action);
+  };
+
+  return (
+    <>
+      <View style={styles.preview}>
+        <IconButton
+          icon="arrow-back"
+          label={t('explorer.tile.moveEarlier')}
+          isDisabled={index === 0}
+          onPress={() => dispatch(shiftTile(tile.key, -1))}
+        />
+        <View style={styles.face}>
+          <TileFace tile={tile} />
+        </View>
+        <IconButton
+          icon="arrow-forward"
+          label={t('explorer.tile.moveLater')}
+          isDisabled={index === phrase.items.length - 1}
+          onPress={() => dispatch(shiftTile(tile.key, 1))}
+        />
+      </View>
+      {waitPulses > 0 && (
+        <Notice
+          variant="warning"
+          title={t('explorer.tile.waitTitle', { count: waitPulses })}
+          detail={t('explorer.tile.waitDetail')}
+        />
+      )}
+      <SegmentedControl
+        label={t('explorer.tile.form')}
+        options={forms.map(({ id }) => ({ value: id, title: t(`explorer.tile.forms.${id}`) }))}
+        value={findTileForm(getTileSteps(tile))?.id}
+        onChange={changeForm}
+      />
+      <View>
+        <StepperRow
+          title={t('explorer.tile.length')}
+          value={tile.units}
+          valueText={t('explorer.unitCount', { count: tile.units })}
+          min={1}
+          max={MAX_TILE_UNITS}
+          onChange={(units) => onChange(resizeTile(tile, units))}
+        />
+        <MenuRow
+          hasChevron
+          title={t('explorer.tile.ownSyllables')}
+          onPress={() => onOpenSheet('tileSteps')}
+        />
+        <MenuRow
+          hasChevron
+          title={t('explorer.tile.nadai')}
+          value={tile.nadai ? formatNadaiName(t, tile.nadai) : t('explorer.tile.sameNadai')}
+          onPress={() => onOpenSheet('tileNadai')}
+        />
+      </View>
+      <View style={styles.actions}>
+        <Button
+          icon="copy-outline"
+          title={t('explorer.tile.duplicate')}
+          isDisabled={!hasRoomForTiles(phrase, 1)}
+          onPress={() => dispatchAndClose(tilesInserted({ tiles: [tile], index: index + 1 }))}
+          style={styles.action}
+        />
+        <Button
+          icon="trash-outline"
+          title={t('explorer.tile.delete')}
+          onPress={() => dispatchAndClose(deleteTile(tile.key))}
+          style={styles.action}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.screenBackground,
+  },
+  face: { flexShrink: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

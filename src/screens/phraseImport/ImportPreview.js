@@ -1,0 +1,47 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { CycleStrip } from '../../components/phrase/CycleStrip';
+import { LandingNotice } from '../../components/phrase/LandingNotice';
+import { PhraseSummary } from '../../components/phrase/PhraseSummary';
+import { TILE_GAP, TileFace } from '../../components/phrase/TileFace';
+import { spacing } from '../../constants/theme';
+import { formatPhraseSetup, formatTextError } from '../../lib/phrase/phraseLabels';
+import { parsePhraseText } from '../../lib/phrase/text/phraseText';
+import { listTileWaits } from '../../lib/phrase/timing';
+import { selectDraft } from '../../store/explorerSlice';
+
+/** Shows the phrase that `text` would import, or what is wrong with it. */
+export const ImportPreview = memo(function ImportPreview({ text }) {
+  const { t } = useTranslation();
+  const { phrase, name, error } = parsePhraseText(text, useSelector(selectDraft));
+  if (error) return <Notice variant="error" title={formatTextError(t, error)} />;
+
+  const tileWaits = listTileWaits(phrase);
+  return (
+    <Card testID="import-preview" style={styles.card}>
+      {name && <AppText variant="heading">{name}</AppText>}
+      <AppText variant="control">{formatPhraseSetup(t, phrase)}</AppText>
+      <CycleStrip phrase={phrase} />
+      <PhraseSummary phrase={phrase} />
+      <LandingNotice phrase={phrase} />
+      <View style={styles.tiles}>
+        {phrase.items.map((tile, index) => (
+          <View key={index} style={styles.tile}>
+            <TileFace tile={tile} waitPulses={tileWaits[index]} />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  tile: { maxWidth: '100%' },
+});

@@ -1,0 +1,128 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, TextInput, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { surfaceStyles } from '../../components/Card';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { colors, MIN_TARGET_SIZE, spacing, typography } from '../../constants/theme';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTextStyle } from '../../hooks/useTextStyle';
+import { parsePhraseText } from '../../lib/phrase/text/phraseText';
+import { formatTiles } from '../../lib/phrase/text/tileNotation';
+import { importTextChanged, selectDraft } from '../../store/explorerSlice';
+import { openPhrase } from '../../store/explorerThunks';
+import { toastShown } from '../../store/toastsSlice';
+import { ImportPreview } from './ImportPreview';
+import { NotationGuide } from './NotationGuide';
+
+const EXAMPLE_TEXT = '5 | tam , , | ta di , gi na tom | (2)';
+// A half-typed syllable is not reported as a fault while the typing goes on.
+const PREVIEW_DELAY_MS = 500;
+
+export function PhraseImportScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const openScreen = useOpenScreen();
+  const fontStyle = useTextStyle('body');
+  const draft = useSelector(selectDraft);
+  const text = useSelector((state) => state.explorer.importText);
+  const [previewText, setPreviewText] = useState(text);
+  const changeText = (newText) => dispatch(importTextChanged(newText));
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setPreviewText(text), PREVIEW_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [text]);
+
+  const importText = () => {
+    const { phrase, name, error } = parsePhraseText(text, draft);
+    Keyboard.dismiss();
+    if (error) {
+      setPreviewText(text);
+      return;
+    }
+    dispatch(openPhrase({ phrase, name }));
+    changeText('');
+    openScreen('Explorer');
+  };
+
+  const eraseText = () => {
+    changeText('');
+    const undoActions = [importTextChanged(text)];
+    dispatch(toastShown({ message: t('explorer.toasts.textErased'), undoActions }));
+  };
+
+  const fieldAction = text
+    ? { title: t('explorer.import.erase'), onPress: eraseText }
+    : {
+        title: t('explorer.import.useCurrent'),
+        onPress: () => changeText(formatTiles(draft.items)),
+      };
+  const header = (
+    <StackHeader title={t('explorer.import.title')}>
+      <Button
+        isCompact
+        variant="primary"
+        title={t('explorer.import.action')}
+        isDisabled={text.trim() === ''}
+        onPress={importText}
+      />
+    </StackHeader>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Screen header={header}>
+        <ScreenScrollView>
+          <View>
+            <View style={styles.fieldHeading}>
+              <AppText aria-hidden variant="label" color={colors.captionText}>
+                {t('explorer.import.field')}
+              </AppText>
+              {(text !== '' || draft.items.length > 0) && (
+                <Button isCompact variant="text" {...fieldAction} style={styles.fieldAction} />
+              )}
+            </View>
+            {/* No maxLength: it would cut a long paste short without a message. */}
+            <TextInput
+              multiline
+              autoFocus
+              aria-label={t('explorer.import.field')}
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              spellCheck={false}
+              smartInsertDelete={false}
+              keyboardAppearance="dark"
+              cursorColor={colors.actionFill}
+              maxFontSizeMultiplier={typography.body.maxScale}
+              placeholder={EXAMPLE_TEXT}
+              placeholderTextColor={colors.captionText}
+              value={text}
+              onChangeText={changeText}
+              style={[surfaceStyles.control, fontStyle, styles.input]}
+            />
+          </View>
+          {previewText.trim() !== '' && <ImportPreview text={previewText} />}
+          <NotationGuide />
+        </ScreenScrollView>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  fieldHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: MIN_TARGET_SIZE,
+  },
+  fieldAction: { paddingHorizontal: 0 },
+  input: { height: 144, padding: spacing.md, color: colors.titleText, verticalAlign: 'top' },
+});
