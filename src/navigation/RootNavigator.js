@@ -11,6 +11,8 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
 import { LessonListScreen } from '../screens/lessonList/LessonListScreen';
 import { LessonPlayerScreen } from '../screens/lessonPlayer/LessonPlayerScreen';
+import { PhraseImportScreen } from '../screens/phraseImport/PhraseImportScreen';
+import { PhraseLibraryScreen } from '../screens/phraseLibrary/PhraseLibraryScreen';
 import { PresetsScreen } from '../screens/presets/PresetsScreen';
 import { screenOpened } from '../store/settingsSlice';
 import { TabNavigator } from './TabNavigator';
@@ -43,6 +45,8 @@ export function RootNavigator({ onReady }) {
         <RootStack.Screen name="Glossary" component={GlossaryScreen} />
         <RootStack.Screen name="Presets" component={PresetsScreen} />
         <RootStack.Screen name="About" component={AboutScreen} />
+        <RootStack.Screen name="PhraseLibrary" component={PhraseLibraryScreen} />
+        <RootStack.Screen name="PhraseImport" component={PhraseImportScreen} />
       </RootStack.Navigator>
     </NavigationContainer>
   );
