@@ -39,7 +39,9 @@ module.exports = [
   {
     files: APP_FILES,
     ignores: TEST_FILES,
-    languageOptions: { globals: globals.commonjs },
+    languageOptions: {
+      globals: { ...globals.commonjs, requestAnimationFrame: false, cancelAnimationFrame: false },
+    },
     rules: {
       'import/no-restricted-paths': [
         'error',
