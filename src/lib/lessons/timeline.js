@@ -16,9 +16,11 @@ function listBlocks(pulses) {
  * Returns the engine's pulses for `lesson`, from samam until its pattern starts on samam again.
  * Each of `blocks` is one recitation of one group of the pattern: `{ startPulse, groupIndex,
  * syllables }`. `landingPulse` is where a cadence lands, or else where the phrase realigns.
+ * The optional `configChanges` replaces fields of the lesson's EngineConfig.
  */
-export function buildTimeline(audioEngine, lesson) {
-  const sequence = buildLessonSequence(lesson);
+export function buildTimeline(audioEngine, lesson, configChanges) {
+  const config = { ...lesson.config, ...configChanges };
+  const sequence = buildLessonSequence({ ...lesson, config });
   const cycleCount = audioEngine.countRealignmentCycles(sequence);
   const pulses = listIntegers(0, cycleCount).flatMap((cycleIndex) =>
     audioEngine.getCyclePulses(sequence, cycleIndex),

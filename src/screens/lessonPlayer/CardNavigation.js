@@ -67,7 +67,13 @@ export function CardNavigation({ lesson, isDone, cardIndex, onCardRequest }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
+  // The buttons' targets are taller than their titles, and overlap the card above.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.xs,
+    paddingLeft: spacing.xs,
+  },
   dots: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs, paddingVertical: spacing.md },
   dot: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.inactiveFill },
   currentDot: { width: 20, backgroundColor: colors.actionFill },

@@ -81,6 +81,6 @@ export function CardPager({ lesson, timeline, isDone }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
-  page: { paddingHorizontal: spacing.lg },
+  heading: { paddingTop: spacing.md, paddingBottom: 2, paddingHorizontal: spacing.lg },
+  page: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

@@ -7,9 +7,22 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { calculateFacts } from '../../lib/lessons/facts';
 import { CardPicture } from './pictures/CardPicture';
 
+// A longer phrase may not fit one line in large text.
+const MAX_UNBROKEN_SYLLABLES = 4;
+const NO_BREAK_SPACE = '\u00A0';
+
+function SpokenText({ children }) {
+  const syllables = String(children).split(' ');
+  return (
+    <AppText weight="bold" color={colors.phraseHighlight}>
+      {syllables.join(syllables.length <= MAX_UNBROKEN_SYLLABLES ? NO_BREAK_SPACE : ' ')}
+    </AppText>
+  );
+}
+
 /** The tags of lessonCards.json: syllables to speak, and a term where it is first explained. */
 const TEXT_TAGS = {
-  say: <AppText weight="bold" color={colors.phraseHighlight} />,
+  say: <SpokenText />,
   term: <AppText weight="bold" />,
 };
 

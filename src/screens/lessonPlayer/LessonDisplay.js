@@ -18,7 +18,7 @@ import { selectLessonSequence, selectLessonTempo } from '../../store/lessonSlice
 import { TwoLanes } from './lanes/TwoLanes';
 
 // Relative to Practice, to leave room for the cards.
-const HAND_SCALE = 0.8;
+const HAND_SCALE = 0.76;
 
 function LessonRecitation({ timeline, isCadence, playhead }) {
   const isMotionReduced = useReducedMotion();
@@ -64,7 +64,7 @@ export function LessonDisplay({ lesson, timeline }) {
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  display: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
   handRow: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,33 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { colors, radii } from '../../../constants/theme';
 import { getGestureColor } from '../../../lib/gestureColor';
 import { listIntegers } from '../../../lib/numbers';
 import { BLOCK_INSET, BLOCK_RADIUS, LANE_HEIGHT } from './laneStyles';
 
-/** One beat: its number over the first of its pulse dots, and its gesture over the others. */
+const NUMBER_WIDTH = 16;
+
+/** One beat: a dot per pulse, with its number and gesture over the first. */
 export function BeatBlock({ beatIndex, gesture, pulsesPerBeat, pulseWidth, style }) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.block, { width: pulsesPerBeat * pulseWidth }, style]}>
+    <View testID="lane-beat" style={[styles.block, { width: pulsesPerBeat * pulseWidth }, style]}>
       <View style={styles.fill} />
-      <View style={styles.heading}>
+      <View style={[styles.heading, { paddingLeft: (pulseWidth - NUMBER_WIDTH) / 2 }]}>
         <AppText
           variant="control"
           weight="heavy"
           align="center"
           maxFontSizeMultiplier={1}
           color={beatIndex === 0 ? colors.actionFill : colors.titleText}
-          style={{ width: pulseWidth }}
+          style={styles.number}
         >
           {beatIndex + 1}
         </AppText>
-        {pulsesPerBeat > 2 && (
+        {pulsesPerBeat > 1 && (
           <AppText
             variant="diagram"
             weight="bold"
-            align="right"
             numberOfLines={1}
             color={getGestureColor(gesture)}
             style={styles.gesture}
@@ -52,11 +53,12 @@ const styles = StyleSheet.create({
     inset: 0,
     marginHorizontal: BLOCK_INSET,
     borderRadius: BLOCK_RADIUS,
-    backgroundColor: colors.controlBackground,
+    backgroundColor: colors.outlineColor,
   },
   heading: { flexDirection: 'row', alignItems: 'center' },
-  gesture: { flex: 1, marginRight: spacing.sm },
+  number: { width: NUMBER_WIDTH },
+  gesture: { flex: 1 },
   dots: { flexDirection: 'row', justifyContent: 'space-around', paddingBottom: 2 },
-  dot: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.inactiveFill },
+  dot: { width: 4, height: 4, borderRadius: radii.pill, backgroundColor: colors.captionText },
   firstDot: { backgroundColor: colors.titleText },
 });

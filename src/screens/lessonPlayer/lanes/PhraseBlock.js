@@ -7,7 +7,7 @@ import { BLOCK_INSET, BLOCK_RADIUS, LANE_HEIGHT, ROLE_COLORS } from './laneStyle
 
 const TEXT_SIZES = [
   { minPulseWidth: 36, variant: 'value' },
-  { minPulseWidth: 25, variant: 'control' },
+  { minPulseWidth: 28, variant: 'control' },
   { minPulseWidth: 0, variant: 'diagram' },
 ];
 
@@ -31,7 +31,7 @@ export function PhraseBlock({
           <AppText
             key={index}
             variant={variant}
-            weight={hasAccent && index === 0 ? 'heavy' : 'regular'}
+            weight={hasAccent && index === 0 ? 'bold' : 'regular'}
             color={isAudible ? colors.actionText : color}
             align="center"
             maxFontSizeMultiplier={1}

@@ -14,7 +14,7 @@ import { STRIP_HEIGHT } from './laneStyles';
 
 export const VIEWPORT_HEIGHT = STRIP_HEIGHT + 2 * spacing.xs;
 
-const MAX_PULSE_WIDTH = 26;
+const MAX_PULSE_WIDTH = 28;
 const MIN_VISIBLE_BEATS = 2;
 // The cursor stands left of centre, so that most of the view is what comes next.
 const CURSOR_FRACTION = 0.22;
@@ -49,6 +49,7 @@ export const ScrollingLanes = memo(function ScrollingLanes({
   const cursorLeft = Math.round(width * CURSOR_FRACTION);
   const beatsBefore = Math.ceil(cursorLeft / beatWidth);
   const beatsAfter = Math.ceil((width - cursorLeft) / beatWidth);
+  const beatCount = beatsBefore + pulseCount / pulsesPerBeat + beatsAfter;
   const pagePulses = (beatsAfter - 1) * pulsesPerBeat;
 
   const cursorPulse = useDerivedValue(() => {
@@ -66,12 +67,14 @@ export const ScrollingLanes = memo(function ScrollingLanes({
 
   return (
     <View style={styles.viewport}>
-      <Animated.View style={[styles.timeline, { left: cursorLeft }, timelineStyle]}>
+      <Animated.View
+        style={[styles.timeline, { left: cursorLeft, width: beatCount * beatWidth }, timelineStyle]}
+      >
         <View style={{ left: -beatsBefore * beatWidth }}>
           <LaneStrip
             timeline={timeline}
             startBeat={-beatsBefore}
-            beatCount={beatsBefore + pulseCount / pulsesPerBeat + beatsAfter}
+            beatCount={beatCount}
             pulseWidth={pulseWidth}
           />
         </View>

@@ -72,6 +72,7 @@ export function TwoLanes({ timeline, playhead, isCadence }) {
       role="img"
       aria-label={t('lessons.lanes.label')}
       accessibilityHint={statusTexts[0]}
+      style={styles.picture}
     >
       <View style={styles.caption}>
         <LaneLabel text={t('lessons.lanes.beat')} />
@@ -106,6 +107,7 @@ export function TwoLanes({ timeline, playhead, isCadence }) {
 }
 
 const styles = StyleSheet.create({
+  picture: { paddingBottom: spacing.sm },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,7 +6,7 @@ import { applyOpacity, colors, radii, spacing } from '../../../constants/theme';
 import { calculateFacts } from '../../../lib/lessons/facts';
 import { sumNumbers } from '../../../lib/numbers';
 import { LANE_HEIGHT, ROLE_COLORS } from '../lanes/laneStyles';
-import { Figure, FigureCaption } from './Figure';
+import { Figure, FigureBracket, FigureCaption } from './Figure';
 
 function Term({ value, caption, isResult = false }) {
   return (
@@ -72,8 +72,7 @@ function CadenceSection({ captionKey, blocks, groupRoles }) {
           );
         })}
       </View>
-      <View style={styles.bracket} />
-      <FigureCaption>{t(captionKey, { pulseCount })}</FigureCaption>
+      <FigureBracket caption={t(captionKey, { pulseCount })} />
     </View>
   );
 }
@@ -119,12 +118,5 @@ const styles = StyleSheet.create({
   operator: { alignSelf: 'center' },
   tile: { height: LANE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   tileFill: { position: 'absolute', inset: 0, marginHorizontal: 0.5, borderRadius: radii.mark },
-  bracket: {
-    height: 6,
-    margin: spacing.xs,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.inactiveFill,
-  },
   star: { marginLeft: 2 },
 });

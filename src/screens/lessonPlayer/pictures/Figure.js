@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { colors } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 
 /** A picture that screen readers announce as `label`. */
 export function Figure({ label, ...viewProps }) {
@@ -10,3 +10,24 @@ export function Figure({ label, ...viewProps }) {
 export function FigureCaption({ color = colors.bodyText, ...textProps }) {
   return <AppText variant="diagram" weight="bold" align="center" color={color} {...textProps} />;
 }
+
+/** A bracket under the full width of what precedes it, with a `caption`. */
+export function FigureBracket({ caption, style }) {
+  return (
+    <View style={style}>
+      <View style={styles.bracket} />
+      <FigureCaption>{caption}</FigureCaption>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bracket: {
+    height: 4,
+    marginTop: 2,
+    marginHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.inactiveFill,
+  },
+});

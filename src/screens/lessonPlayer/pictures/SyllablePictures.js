@@ -10,11 +10,11 @@ import { LaneStrip } from '../lanes/LaneStrip';
 import { PhraseBlock } from '../lanes/PhraseBlock';
 import { LANE_HEIGHT } from '../lanes/laneStyles';
 import { useTimeline } from '../useTimeline';
-import { Figure, FigureCaption } from './Figure';
+import { Figure, FigureBracket, FigureCaption } from './Figure';
 
 const MAX_PULSE_WIDTH = 64;
 const ROW_TITLE_WIDTH = 68;
-const ROW_HEIGHT = 28;
+const ROW_HEIGHT = 24;
 
 /** Returns the syllables of `beatCount` beats of `timeline` from the index `startBeat`. */
 function listSyllables(timeline, startBeat, beatCount) {
@@ -90,6 +90,16 @@ function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width })
   );
 }
 
+function BeatRows({ children }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <View style={styles.rows}>{children}</View>
+      <FigureBracket caption={t('lessons.pictures.oneBeat')} style={styles.rowBracket} />
+    </View>
+  );
+}
+
 function ComparisonRow({ lesson, config, width }) {
   const { t } = useTranslation();
   const timeline = useTimeline(lesson, config);
@@ -109,11 +119,11 @@ function ComparisonRow({ lesson, config, width }) {
 /** The first beat of `lesson` under each of `rows`, a change of its `nadai` or of its `speed`. */
 export function ComparisonPicture({ lesson, rows, width }) {
   return (
-    <View style={styles.stack}>
+    <BeatRows>
       {rows.map((config, index) => (
         <ComparisonRow key={index} lesson={lesson} config={config} width={width} />
       ))}
-    </View>
+    </BeatRows>
   );
 }
 
@@ -122,7 +132,7 @@ export function AddedGapPicture({ timeline, width }) {
   const { t } = useTranslation();
   const syllables = listSyllables(timeline, 0, 1);
   return (
-    <View style={styles.stack}>
+    <BeatRows>
       <BeatRow
         title={t('lessons.pictures.even')}
         titleColor={colors.successText}
@@ -138,7 +148,7 @@ export function AddedGapPicture({ timeline, width }) {
         pulsesPerBeat={syllables.length + 1}
         width={width}
       />
-    </View>
+    </BeatRows>
   );
 }
 
@@ -148,6 +158,8 @@ const styles = StyleSheet.create({
   words: { flexDirection: 'row', justifyContent: 'center' },
   separator: { marginTop: (LANE_HEIGHT - iconSizes.md) / 2 },
   row: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
+  rows: { gap: 2 },
+  rowBracket: { marginLeft: ROW_TITLE_WIDTH },
   rowTitle: { width: ROW_TITLE_WIDTH, flexShrink: 0 },
   rowBlock: { height: ROW_HEIGHT },
 });
