@@ -1,5 +1,4 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 import { DEFAULT_ENGINE_CONFIG } from '../lib/engineConfig';
 import { buildTrainerSequence } from '../lib/trainer/trainerSequence';
 import { buildTrainerTransport } from '../lib/trainer/trainerTransport';
@@ -19,22 +18,24 @@ export const { practiceChanged, practiceLoaded } = practiceSlice.actions;
 
 export const selectPracticeConfig = (state) => state.practice;
 
-// Tempo, sound and drone are left out, so changing them never rebuilds the sequence.
-const selectRhythm = createSelector(
-  [selectPracticeConfig],
-  ({ tempoBpm, sound, droneOn, ...rhythm }) => rhythm,
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
-);
-
+// Tempo, sound and drone are not inputs: a new sequence would restart the Trainer.
 export const selectPracticeSequence = createSelector(
   [
-    selectRhythm,
+    (state) => state.practice.talaId,
+    (state) => state.practice.kalai,
+    (state) => state.practice.nadai,
+    (state) => state.practice.speed,
+    (state) => state.practice.phraseLength,
+    (state) => state.practice.phraseMode,
     (state) => state.trainer.countIn,
     (state) => state.trainer.listenAndRepeat,
     (state) => state.trainer.nadaiLadder,
   ],
-  (rhythm, countIn, listenAndRepeat, nadaiLadder) =>
-    buildTrainerSequence(rhythm, { countIn, listenAndRepeat, nadaiLadder }),
+  (talaId, kalai, nadai, speed, phraseLength, phraseMode, countIn, listenAndRepeat, nadaiLadder) =>
+    buildTrainerSequence(
+      { talaId, kalai, nadai, speed, phraseLength, phraseMode },
+      { countIn, listenAndRepeat, nadaiLadder },
+    ),
 );
 
 const selectPracticeTransport = createSelector(

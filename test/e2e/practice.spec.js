@@ -1,12 +1,4 @@
-import {
-  advanceClock,
-  getButton,
-  openTab,
-  readHits,
-  readStackText,
-  selectOption,
-  startPlayback,
-} from './app';
+import { advanceClock, getButton, openTab, readHits, selectOption, startPlayback } from './app';
 import { PHONES } from './browser';
 import { expect, test } from './fixtures';
 import {

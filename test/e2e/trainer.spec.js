@@ -3,7 +3,6 @@ import {
   getButton,
   readHits,
   readStackText,
-  selectOption,
   startPlayback,
   waitForSheetToClose,
 } from './app';
