@@ -12,7 +12,9 @@ const styles = StyleSheet.create({
 });
 
 async function startPreview() {
-  const { audioEngine, device } = await createBrowserAudioEngine();
+  // With ?manualClock the engine is silent, and moves only on device.advanceClock.
+  const isClockManual = new URLSearchParams(location.search).has('manualClock');
+  const { audioEngine, device } = await createBrowserAudioEngine({ isClockManual });
   const browser = createBrowserServices();
   const services = { audioEngine, storage: AsyncStorage, ...browser.services };
 

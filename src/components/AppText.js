@@ -15,7 +15,11 @@ export function AppText({
   style,
   ...textProps
 }) {
-  const fontStyle = useTextStyle(variant, weight);
+  const fontStyle = useTextStyle(
+    variant,
+    weight,
+    typeof textProps.children === 'string' ? textProps.children : '',
+  );
   return (
     <Text
       maxFontSizeMultiplier={typography[variant].maxScale}
