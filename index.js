@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import * as Haptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
+import { BackHandler, Share } from 'react-native';
+import App from './App';
+import { audioEngine } from './modules/tala-engine';
+
+const services = {
+  audioEngine,
+  storage: AsyncStorage,
+  haptics: Haptics,
+  keepAwake: KeepAwake,
+  share: Share,
+  backHandler: BackHandler,
+};
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+registerRootComponent(PhoneApp);
