@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import App from '../App';
 import { colors } from '../src/constants/theme';
 import { createBrowserServices } from './createBrowserServices';
+import { emulateScrollLock } from './emulateScrollLock';
 import { createBrowserAudioEngine } from './engine/createBrowserAudioEngine';
 
 const styles = StyleSheet.create({
@@ -21,6 +22,7 @@ async function startPreview() {
   // The console and the end-to-end tests control and inspect the stand-ins through this global.
   window.preview = { audioEngine, device, log: browser.log };
 
+  emulateScrollLock();
   registerRootComponent(() => (
     <View style={styles.page}>
       <View style={styles.phone}>
