@@ -11,19 +11,16 @@ const draftSchema = phraseSchema.extend({
   recordId: z.string().nullable(),
 });
 
-/** Gives each tile a `key` that identifies it in the draft. Reading a stored tile drops its key. */
-function assignTileKeys(draft) {
-  if (draft.items.every((tile) => tile.key)) return draft;
-  const maxKey = Math.max(0, ...draft.items.map((tile) => tile.key ?? 0));
-  const items = draft.items.map((tile, index) =>
-    tile.key ? tile : { ...tile, key: maxKey + index + 1 },
-  );
-  return { ...draft, items };
+/** Gives each new tile a `key` that no other tile has had. Reading a stored tile drops its key. */
+function setDraft(explorer, draft) {
+  const assignKey = (tile) => (tile.key ? tile : { ...tile, key: explorer.nextTileKey++ });
+  const hasNewTiles = draft.items.some((tile) => !tile.key);
+  explorer.draft = hasNewTiles ? { ...draft, items: draft.items.map(assignKey) } : draft;
 }
 
 function commitDraft(explorer, draft, undoFields) {
   explorer.undoStack = [...original(explorer).undoStack, undoFields].slice(-MAX_UNDO_COUNT);
-  explorer.draft = assignTileKeys(draft);
+  setDraft(explorer, draft);
 }
 
 /** Undoing an edit leaves the tempo, and the link to a phrase saved since, as they are. */
@@ -46,6 +43,7 @@ export const explorerSlice = createSlice({
   name: 'explorer',
   initialState: {
     draft: { ...createPhrase(), name: null, recordId: null },
+    nextTileKey: 1,
     /** The draft fields that each undo restores, oldest first. */
     undoStack: [],
     /** The tihai that the `tihaiPreview` source plays. */
@@ -55,7 +53,7 @@ export const explorerSlice = createSlice({
   },
   reducers: {
     draftLoaded(explorer, { payload: draft }) {
-      explorer.draft = assignTileKeys(draft);
+      setDraft(explorer, draft);
     },
     draftReplaced(explorer, { payload: draft }) {
       commitDraft(explorer, draft, original(explorer).draft);
@@ -94,6 +92,12 @@ export const explorerSlice = createSlice({
     tileDeleted(explorer, { payload: key }) {
       editDraft(explorer, { items: getItems(explorer).filter((tile) => tile.key !== key) });
     },
+    /** Does nothing if `editUndone` has already restored `tile`. */
+    tileRestored(explorer, { payload: { tile, index } }) {
+      const items = getItems(explorer);
+      if (items.some(({ key }) => key === tile.key) || !hasRoomForTiles({ items }, 1)) return;
+      editDraft(explorer, { items: insertTiles(items, index, [tile]) });
+    },
     tihaiPreviewed(explorer, { payload: tihai }) {
       explorer.previewedTihai = tihai;
     },
@@ -115,6 +119,7 @@ export const {
   tileChanged,
   tileDeleted,
   tileMoved,
+  tileRestored,
   tilesInserted,
 } = explorerSlice.actions;
 

@@ -8,7 +8,7 @@ import {
   selectTileIndex,
   tileDeleted,
   tileMoved,
-  tilesInserted,
+  tileRestored,
 } from './explorerSlice';
 import { phraseLibrary } from './phrasesSlice';
 import { toastShown } from './toastsSlice';
@@ -36,7 +36,7 @@ export const clearDraft = () => (dispatch, getState) => {
 export const deleteTile = (key) => (dispatch, getState) => {
   const index = selectTileIndex(getState(), key);
   if (index < 0) return;
-  const undoActions = [tilesInserted({ tiles: [selectDraft(getState()).items[index]], index })];
+  const undoActions = [tileRestored({ tile: selectDraft(getState()).items[index], index })];
   dispatch(tileDeleted(key));
   const message = i18n.t('explorer.toasts.tileDeleted', { tileNumber: index + 1 });
   dispatch(toastShown({ message, undoActions }));

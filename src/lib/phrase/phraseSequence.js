@@ -8,6 +8,7 @@ import {
   findLoopEntry,
   hasNadaiChange,
   schedulePhrase,
+  waitForBeat,
 } from './timing';
 
 const NO_TILE_INDEX = -1;
@@ -67,7 +68,11 @@ function planLoop(phrase, schedule) {
   const startIndex = getBeatIndex(schedule.start);
   const endIndex = getBeatIndex(loopEntry.start);
   const loopBeatCount = endIndex - startIndex;
-  const subdivisions = listBeatSubdivisions(listEntryStarts(schedule), endIndex);
+  const openingNadaiStart = waitForBeat(schedule.end, schedule.start.pulsesPerBeat).start;
+  const subdivisions = listBeatSubdivisions(
+    [...listEntryStarts(schedule), openingNadaiStart],
+    endIndex,
+  );
   // Sections loop from samam, so the beats before the start also carry the end of the previous pass.
   return {
     closingSteps,

@@ -5,7 +5,7 @@ import { getTileColor } from './tileColor';
 import { getTileSteps } from './tiles';
 import { advancePosition, convertToBeats, measureTargetDistance, schedulePhrase } from './timing';
 
-const MIN_BAR_WIDTH = 4;
+const MIN_BAR_WIDTH = 5.5;
 const MIN_LABEL_WIDTH = 16;
 const STEP_OPACITIES = { accent: 1, syllable: 0.6, gap: 0.25 };
 
@@ -14,12 +14,11 @@ function findDivision(minWidth, beatWidth, cycleBeats, totalBeats) {
   return [1, cycleBeats].find((beatCount) => beatCount * beatWidth >= minWidth) ?? totalBeats;
 }
 
-/** A tile is one bar per pulse where the pulses are wide enough, and otherwise one bar. */
-function listTileBars(tile, start, beatWidth) {
+function listTileBars(tile, start, { beatWidth, hasPulseBars }) {
   const x = convertToBeats(start) * beatWidth;
   const pulseWidth = beatWidth / start.pulsesPerBeat;
   const getColor = (stepType) => applyOpacity(getTileColor(tile), STEP_OPACITIES[stepType]);
-  if (pulseWidth < MIN_BAR_WIDTH) {
+  if (!hasPulseBars) {
     const color = getColor(tile.kind === 'rest' ? 'gap' : 'accent');
     return [{ x, width: tile.units * pulseWidth, color }];
   }
@@ -45,6 +44,9 @@ export function layOutStrip(phrase, width) {
   const usedBeats = Math.max(1, convertToBeats(schedule.end), targetBeats);
   const totalBeats = Math.ceil(usedBeats / cycleBeats) * cycleBeats;
   const beatWidth = width / totalBeats;
+  const hasPulseBars = schedule.entries.every(
+    ({ start }) => beatWidth / start.pulsesPerBeat >= MIN_BAR_WIDTH,
+  );
 
   const listDivisions = (minWidth) => {
     const beatCount = findDivision(minWidth, beatWidth, cycleBeats, totalBeats);
@@ -60,7 +62,7 @@ export function layOutStrip(phrase, width) {
     beatWidth,
     trackBars: listDivisions(MIN_BAR_WIDTH),
     tileBars: schedule.entries.flatMap(({ tileIndex, start }) =>
-      listTileBars(phrase.items[tileIndex], start, beatWidth),
+      listTileBars(phrase.items[tileIndex], start, { beatWidth, hasPulseBars }),
     ),
     labels: listDivisions(MIN_LABEL_WIDTH),
     targetX: targetBeats * beatWidth,

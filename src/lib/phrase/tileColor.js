@@ -1,7 +1,9 @@
 import { colors, jatiColors } from '../../constants/theme';
 
-/** Returns the colour of a tile: its jati's for 3 to 9 units, and a neutral one otherwise. */
+const JATI_COLORS = Object.values(jatiColors);
+
+/** Returns the colour of a tile. Lengths outside the palette's 3 to 9 reuse its colours. */
 export function getTileColor({ kind, units }) {
   if (kind === 'rest') return colors.bodyText;
-  return jatiColors[units] ?? colors.handFill;
+  return jatiColors[units] ?? JATI_COLORS[units % JATI_COLORS.length];
 }

@@ -14,7 +14,7 @@ export function advancePosition({ pulseCount, pulsesPerBeat }, units) {
 }
 
 /** Returns the first beat boundary at or after `position`, and the silent pulses before it. */
-function waitForBeat(position, pulsesPerBeat) {
+export function waitForBeat(position, pulsesPerBeat) {
   const beatCount = Math.ceil(convertToBeats(position));
   return {
     waitPulses: beatCount * position.pulsesPerBeat - position.pulseCount,
@@ -59,7 +59,10 @@ export function isAnchoredToCycle({ startOffsetPulses, eduppuPulses }) {
   return startOffsetPulses > 0 || eduppuPulses > 0;
 }
 
-/** Returns the `start` of the second pass of a loop, and the silent `waitPulses` before it. */
+/**
+ * Returns the `start` of the second pass of a loop, and the silent `waitPulses` before it. Those
+ * return to the opening nadai on the first beat boundary.
+ */
 export function findLoopEntry(phrase, schedule) {
   const { start, end } = schedule;
   if (!isAnchoredToCycle(phrase)) {
@@ -123,8 +126,10 @@ export function isLandingOnTarget(phrase) {
  * the phrase is short of it, negative when it has passed it.
  */
 export function measureTargetDistance(phrase, schedule) {
+  const { pulsesPerCycle } = getLandingGrid(phrase);
   const { missingPulses } = findLanding(phrase, schedule);
-  const excessPulses = getLandingGrid(phrase).pulsesPerCycle - missingPulses;
+  if (phrase.items.length === 0) return missingPulses || pulsesPerCycle;
+  const excessPulses = pulsesPerCycle - missingPulses;
   const previousTarget = advancePosition(schedule.end, -excessPulses);
   const hasPassedTarget = convertToBeats(previousTarget) > convertToBeats(schedule.start);
   return hasPassedTarget && excessPulses < missingPulses ? -excessPulses : missingPulses;

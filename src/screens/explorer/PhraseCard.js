@@ -98,7 +98,12 @@ export const PhraseCard = memo(function PhraseCard({ onOpenSheet, onTilePress })
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  timeline: { flexGrow: 1, minHeight: MIN_TIMELINE_HEIGHT },
+  timeline: {
+    flexGrow: 1,
+    minHeight: MIN_TIMELINE_HEIGHT,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineColor,
+  },
   emptyTimeline: {
     flexGrow: 1,
     alignItems: 'center',
@@ -112,7 +117,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.inactiveFill,
   },
-  footer: { gap: 6, padding: spacing.md, paddingTop: 0 },
+  footer: { gap: 6, padding: spacing.md, paddingTop: 2 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   measures: { flex: 1 },
   strip: { justifyContent: 'center' },

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     paddingLeft: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: 7,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },

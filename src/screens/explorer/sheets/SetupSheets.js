@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { MenuRow } from '../../../components/MenuRow';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl, ToggleSegment } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -69,6 +70,12 @@ function SetupControls({ onOpenSheet }) {
       <AppText variant="secondary" color={colors.bodyText}>
         {t(`explorer.setup.endingDetails.${getEndingDetailKey(draft)}`)}
       </AppText>
+      <MenuRow
+        hasChevron
+        icon="flag-outline"
+        title={t('explorer.placement.title')}
+        onPress={() => onOpenSheet('placement')}
+      />
       <SectionLabel title={t('music.sound')} />
       <SoundControl sound={draft.sound} onChange={createChangeHandler('sound')} />
       <View style={styles.fields}>

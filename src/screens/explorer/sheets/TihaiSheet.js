@@ -36,9 +36,7 @@ function TihaiRow({ phrase, tihai, cursorBeats, onAdd }) {
   const { isActive, startPlayback, stopPlayback } = usePlayback(SOURCE);
   const isPlaying = useSelector((state) => isActive && state.explorer.previewedTihai === tihai);
   const preview = useMemo(() => createTihaiPreview(phrase, tihai), [phrase, tihai]);
-  const counts = tihai.tiles
-    .map(({ kind, units }) => (kind === 'rest' ? `(${units})` : units))
-    .join(' ');
+  const counts = tihai.tiles.map((tile) => tile.units).join('+');
 
   const playTihai = () => {
     dispatch(tihaiPreviewed(tihai));

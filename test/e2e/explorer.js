@@ -1,0 +1,92 @@
+import { getButton, launchApp, openTab, waitForSheetToClose } from './app';
+
+export async function launchExplorer(page) {
+  await launchApp(page);
+  await openTab(page, 'Explorer');
+}
+
+export function getTiles(page) {
+  return page.getByTestId('timeline-tile');
+}
+
+/** Returns the units of each tile of the timeline. */
+export function readTileUnits(page) {
+  return getTiles(page).evaluateAll((tiles) => tiles.map((tile) => parseInt(tile.ariaLabel, 10)));
+}
+
+/** Taps palette buttons: a number is that jati, and "rest 2" is that rest. */
+export async function appendTiles(page, names) {
+  for (const name of names) {
+    await getButton(page, typeof name === 'number' ? `Add jati ${name}` : `Add ${name}`).tap();
+  }
+}
+
+export async function tapRepeatedly(page, buttonName, tapCount) {
+  for (let index = 0; index < tapCount; index += 1) await getButton(page, buttonName).tap();
+}
+
+export async function closeSheet(page, title) {
+  await getButton(page.getByRole('dialog', { name: title }), 'Close').tap();
+  await waitForSheetToClose(page);
+}
+
+export async function openSetup(page) {
+  await page.getByRole('button', { name: /^Phrase setup/ }).tap();
+}
+
+export async function typePhraseText(page, text) {
+  await getButton(page, 'More').tap();
+  await getButton(page.getByRole('dialog'), 'Type or paste').tap();
+  await page.getByRole('textbox', { name: 'Phrase text' }).fill(text);
+}
+
+export async function importPhraseText(page, text) {
+  await typePhraseText(page, text);
+  await getButton(page, 'Import').tap();
+  await getButton(page, 'Clear').waitFor();
+}
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+const MOVE_STEP_COUNT = 6;
+
+/** Puts a finger on the centre of `locator`. Returns its `start` point, `moveTo(point)` and `lift()`. */
+export async function pressFinger(page, locator) {
+  // Waits until the element is in view and still.
+  await locator.tap({ trial: true });
+  const start = await getCenter(locator);
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  // Not awaited before the first move, so that a slow machine cannot turn a swipe into a long press.
+  const touchStart = sendTouch('touchStart', [start]);
+  let position = start;
+
+  async function moveTo(target) {
+    const moves = Array.from({ length: MOVE_STEP_COUNT }, (_, index) => {
+      const fraction = (index + 1) / MOVE_STEP_COUNT;
+      const x = position.x + fraction * (target.x - position.x);
+      const y = position.y + fraction * (target.y - position.y);
+      return sendTouch('touchMove', [{ x, y }]);
+    });
+    position = target;
+    await Promise.all([touchStart, ...moves]);
+  }
+  return { start, moveTo, lift: () => sendTouch('touchEnd', []) };
+}
+
+/** Holds the tile at `index` until it lifts, and returns the finger. */
+export async function liftTile(page, index) {
+  const finger = await pressFinger(page, getTiles(page).nth(index));
+  await page.getByTestId('dragged-tile').waitFor();
+  return finger;
+}
+
+export async function swipeTile(page, index, distance = 70) {
+  const finger = await pressFinger(page, getTiles(page).nth(index));
+  await finger.moveTo({ x: finger.start.x - distance, y: finger.start.y });
+  await finger.lift();
+}
