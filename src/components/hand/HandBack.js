@@ -12,9 +12,9 @@ const LIFT_FORESHORTENING = 0.26;
 
 function Digit({ digit, pose, clapWeight, scale }) {
   const { gesture, spreadAngle, closedAngle } = digit;
-  const countWeight = useDerivedValue(() => getGestureWeight(pose.value, [gesture]));
   const lengthScale = useDerivedValue(() => {
-    const idleWeight = getGestureWeight(pose.value, FINGER_GESTURES) - countWeight.value;
+    const idleWeight =
+      getGestureWeight(pose.value, FINGER_GESTURES) - getGestureWeight(pose.value, [gesture]);
     const lift = getGestureLift(pose.value, [gesture]);
     return 1 - IDLE_FORESHORTENING * idleWeight - LIFT_FORESHORTENING * lift;
   });
@@ -25,7 +25,9 @@ function Digit({ digit, pose, clapWeight, scale }) {
       { scaleY: lengthScale.value },
     ],
   }));
-  const activeStyle = useAnimatedStyle(() => ({ opacity: clapWeight.value + countWeight.value }));
+  const activeStyle = useAnimatedStyle(() => ({
+    opacity: ['clap', gesture].includes(pose.value.gesture) ? 1 : 0,
+  }));
 
   return (
     <Animated.View
@@ -43,14 +45,15 @@ function Digit({ digit, pose, clapWeight, scale }) {
   );
 }
 
-/** The back of the hand: its digits close for a clap and count one at a time. `scale` is points per unit. */
+/**
+ * The back of the hand. Its digits close for a clap and count one at a time; the part that lands
+ * takes the action colour on the beat. `scale` is points per unit.
+ */
 export function HandBack({ pose, scale }) {
   const clapWeight = useDerivedValue(() => getGestureWeight(pose.value, ['clap']));
-  // The wrist is translucent, so the idle colour is removed once the active one covers it.
-  const idlePalmStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(clapWeight.value, [0, 0.9, 1], [1, 1, 0]),
-  }));
-  const activePalmStyle = useAnimatedStyle(() => ({ opacity: clapWeight.value }));
+  const isClap = useDerivedValue(() => pose.value.gesture === 'clap');
+  const idlePalmStyle = useAnimatedStyle(() => ({ opacity: isClap.value ? 0 : 1 }));
+  const activePalmStyle = useAnimatedStyle(() => ({ opacity: isClap.value ? 1 : 0 }));
 
   return (
     <>

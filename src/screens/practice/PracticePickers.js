@@ -7,7 +7,7 @@ import { NadaiOptions } from '../../components/pickers/NadaiOptions';
 import { PickerField } from '../../components/pickers/PickerField';
 import { TalaOptions } from '../../components/pickers/TalaOptions';
 import { spacing } from '../../constants/theme';
-import { formatNadaiName, formatTalaName, joinLabels } from '../../lib/labels';
+import { formatNadaiName, formatTalaName } from '../../lib/labels';
 import { getTala } from '../../lib/talas';
 import { isLadderActive } from '../../lib/trainer/trainerOptions';
 import { practiceChanged } from '../../store/practiceSlice';
@@ -37,16 +37,15 @@ export function PracticePickers({ onOpenTrainer }) {
     <View style={styles.fields}>
       <PickerField
         title={t('music.tala')}
-        value={joinLabels(formatTalaName(t, talaId), getTala({ talaId, kalai }).beats)}
+        value={formatTalaName(t, talaId)}
+        count={getTala({ talaId, kalai }).beats}
+        style={styles.talaField}
         onPress={() => setOpenSheetName('tala')}
       />
       <PickerField
         title={t('music.nadai')}
-        value={
-          hasLadder
-            ? t('trainer.nadaiLadder.nadaiValue')
-            : joinLabels(formatNadaiName(t, nadai), nadai)
-        }
+        value={hasLadder ? t('trainer.nadaiLadder.nadaiValue') : formatNadaiName(t, nadai)}
+        count={hasLadder ? null : nadai}
         onPress={hasLadder ? onOpenTrainer : () => setOpenSheetName('nadai')}
       />
       <PickerField
@@ -90,5 +89,7 @@ export function PracticePickers({ onOpenTrainer }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.sm },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Takes the spare width whatever its text, so that choosing a tala moves no field.
+  talaField: { flexGrow: 20, flexBasis: '28%' },
 });
