@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import samples from '../../data/samples.json';
 import { DEFAULT_ENGINE_CONFIG, engineConfigSchema } from '../../src/lib/engineConfig';
+import { buildPhraseSequence } from '../../src/lib/phrase/phraseSequence';
 import { buildSequence, createTransport } from '../../src/lib/sequence';
 import { DEFAULT_SETTINGS, settingsSchema, VOLUME_FIELDS } from '../../src/lib/settings';
 import { parseWithSchema } from '../../src/lib/validation';
 import { createVirtualClockAudioEngine } from '../engine/createVirtualClockAudioEngine';
+import { phraseRequestSchema, resolvePhrase } from './resolvePhrase';
 
 const MAX_DURATION_SECONDS = 8 * 3600;
 // The audio is held in memory: 10 minutes at 48 kHz.
@@ -25,6 +27,7 @@ const requestSchema = z.strictObject({
   settings: addDefaults(settingsSchema, DEFAULT_SETTINGS).default(DEFAULT_SETTINGS),
   sampleRate: z.int().min(8000).max(192_000).default(48_000),
   seed: z.int().default(1),
+  phrase: phraseRequestSchema.optional(),
 });
 
 function applySettings(audioEngine, settings) {
@@ -42,6 +45,8 @@ function applySettings(audioEngine, settings) {
 export async function renderRequest(unparsedRequest, { hasAudio = false } = {}) {
   const request = parseWithSchema(requestSchema, unparsedRequest);
   const { config, durationSeconds, sampleRate, seed } = request;
+  const phrase = request.phrase && resolvePhrase(config, request.phrase);
+  const { tempoBpm, sound, droneOn } = phrase ?? config;
   const maxAudioSeconds = Math.floor(MAX_AUDIO_FRAME_COUNT / sampleRate);
   if (hasAudio && durationSeconds > maxAudioSeconds) {
     throw new RangeError(
@@ -54,10 +59,10 @@ export async function renderRequest(unparsedRequest, { hasAudio = false } = {}) 
   applySettings(audioEngine, request.settings);
   await audioEngine.startPlayback(
     {
-      sequence: buildSequence(config),
-      transport: createTransport(config.tempoBpm),
-      sound: config.sound,
-      droneOn: config.droneOn,
+      sequence: phrase ? buildPhraseSequence(phrase) : buildSequence(config),
+      transport: createTransport(tempoBpm),
+      sound,
+      droneOn,
     },
     NOTIFICATION,
   );
