@@ -1,8 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/ScreenHeader';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { colors, spacing } from '../../constants/theme';
+import { HomeTiles } from './HomeTiles';
+import { ResumeCard } from './ResumeCard';
+
+function HomeHeader() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <AppText variant="title" role="heading">
+        {t('common.appName')}
+      </AppText>
+      <AppText variant="secondary" color={colors.bodyText}>
+        {t('home.tagline')}
+      </AppText>
+    </View>
+  );
+}
 
 export function HomeScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Home')} />} />;
+  return (
+    <Screen header={<HomeHeader />}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <ResumeCard />
+        <HomeTiles />
+      </ScreenScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The top padding puts the title where TabHeader has it on the other tabs.
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  content: { gap: spacing.md },
+});

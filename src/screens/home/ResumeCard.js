@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useOpenLesson } from '../../hooks/useOpenLesson';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { formatNadaiName, formatTalaName, joinLabels } from '../../lib/labels';
+import { formatLessonGroup, formatLessonTitle } from '../../lib/lessons/lessonLabels';
+import { formatConfigSummary } from '../../lib/setupLabels';
+import { getPhraseSyllables } from '../../lib/syllables';
+import { selectPracticeConfig } from '../../store/practiceSlice';
+import { selectLastOpenedLesson, selectResumeLesson } from '../../store/progressSlice';
+import { SetupCard } from './SetupCard';
+
+function LessonCard({ lesson }) {
+  const { t } = useTranslation();
+  const openLesson = useOpenLesson();
+  const lastOpenedLesson = useSelector(selectLastOpenedLesson);
+  const isFirstLesson = lastOpenedLesson === null;
+  const lessonId = lesson.id;
+  return (
+    <SetupCard
+      caption={joinLabels(
+        t('home.lessonNumber', { lessonId }),
+        isFirstLesson ? t('home.startHere') : formatLessonGroup(t, lesson.group),
+      )}
+      title={formatLessonTitle(t, lesson)}
+      detail={isFirstLesson ? t('home.invitation') : formatConfigSummary(t, lesson.config)}
+      talaId={lesson.config.talaId}
+      syllables={
+        isFirstLesson || lesson.cadence ? null : getPhraseSyllables(lesson.config.phraseLength)
+      }
+      buttonTitle={
+        lesson === lastOpenedLesson ? t('home.resume') : t('home.startLesson', { lessonId })
+      }
+      onPress={() => openLesson(lessonId)}
+    />
+  );
+}
+
+function PracticeCard() {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const { talaId, nadai, phraseLength, tempoBpm } = useSelector(selectPracticeConfig);
+  return (
+    <SetupCard
+      caption={t('home.lastPractice')}
+      title={formatTalaName(t, talaId)}
+      detail={joinLabels(formatNadaiName(t, nadai), t('playback.tempoValue', { tempoBpm }))}
+      talaId={talaId}
+      syllables={getPhraseSyllables(phraseLength)}
+      buttonTitle={t('home.resume')}
+      onPress={() => openScreen('Practice')}
+    />
+  );
+}
+
+/** Leads back to Practice if that was used last or every lesson is done, and otherwise to a lesson. */
+export function ResumeCard() {
+  const lastScreen = useSelector((state) => state.settings.lastScreen);
+  const lesson = useSelector(selectResumeLesson);
+  return lastScreen === 'Practice' || !lesson ? <PracticeCard /> : <LessonCard lesson={lesson} />;
+}

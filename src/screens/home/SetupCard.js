@@ -1,0 +1,70 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { GestureDots } from '../../components/GestureDots';
+import { Hand } from '../../components/hand/Hand';
+import { applyOpacity, colors, handHeights, spacing } from '../../constants/theme';
+import { formatSyllable, formatSyllables } from '../../lib/labels';
+import { getTala } from '../../lib/talas';
+
+const GRADIENT_PROPS = {
+  colors: [applyOpacity(colors.actionFill, 0.2), applyOpacity(colors.actionFill, 0)],
+  start: { x: 0, y: 0 },
+  end: { x: 0.8, y: 0.8 },
+};
+const HAND_GESTURES = ['clap'];
+// Narrower screens, or larger text, get a smaller hand and title.
+const MIN_WIDE_LAYOUT_WIDTH = 375;
+
+function SyllableLine({ syllables: [accentedSyllable, ...otherSyllables] }) {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="value">
+      <AppText variant="value" color={colors.phraseHighlight}>
+        {formatSyllable(t, accentedSyllable)}
+      </AppText>{' '}
+      {formatSyllables(t, otherSyllables)}
+    </AppText>
+  );
+}
+
+/** Home's large card: a lesson or Practice setup in the tala `talaId`, with one button. */
+export function SetupCard({ caption, title, detail, talaId, syllables, buttonTitle, onPress }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  return (
+    <Card testID="resume-card" style={styles.card}>
+      <LinearGradient {...GRADIENT_PROPS} style={StyleSheet.absoluteFill} />
+      <View style={styles.summary}>
+        <View style={styles.text}>
+          <AppText variant="label" color={colors.actionFill}>
+            {caption}
+          </AppText>
+          <AppText variant={isWide ? 'title' : 'subtitle'} role="heading">
+            {title}
+          </AppText>
+          <AppText variant="secondary" color={colors.bodyText}>
+            {detail}
+          </AppText>
+          {syllables && <SyllableLine syllables={syllables} />}
+          <View style={styles.gestures}>
+            <GestureDots tala={getTala({ talaId })} />
+          </View>
+        </View>
+        <Hand gestures={HAND_GESTURES} height={isWide ? handHeights.m : handHeights.s} />
+      </View>
+      <Button variant="primary" icon="play" title={buttonTitle} onPress={onPress} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, overflow: 'hidden' },
+  // The hand's drawing has a transparent margin.
+  summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  text: { flex: 1, gap: 6 },
+  gestures: { paddingTop: spacing.xs },
+});
