@@ -65,3 +65,9 @@ export function findDeviceLanguage(locales) {
   const languageCodes = locales.map((locale) => locale.languageCode);
   return languageCodes.find((code) => LANGUAGES.includes(code)) ?? 'en';
 }
+
+/** Returns `ta` if `text` has Tamil letters, `hi` if it has Devanagari, and otherwise null. */
+export function findScriptLanguage(text) {
+  if (/[\u0B80-\u0BFF]/.test(text)) return 'ta';
+  return /[\u0900-\u097F]/.test(text) ? 'hi' : null;
+}

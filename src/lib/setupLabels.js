@@ -11,7 +11,7 @@ export function formatConfigSummary(t, { talaId, nadai, tempoBpm }) {
   );
 }
 
-/** Returns formatConfigSummary, and a second line with the phrase and each choice that is not a default. */
+/** Returns formatConfigSummary followed by the phrase length and each choice that is not a default. */
 export function formatPresetSummary(t, { config, trainer }) {
   const details = [
     t('music.syllableCount', { count: config.phraseLength }),
@@ -22,7 +22,7 @@ export function formatPresetSummary(t, { config, trainer }) {
     config.droneOn && t('settings.layers.drone'),
     listEnabledOptions(trainer).length > 0 && t('trainer.title'),
   ];
-  return `${formatConfigSummary(t, config)}\n${joinLabels(...details.filter(Boolean))}`;
+  return joinLabels(formatConfigSummary(t, config), ...details.filter(Boolean));
 }
 
 export function suggestPresetName(t, { talaId, nadai, tempoBpm }) {

@@ -14,7 +14,7 @@ import { IconButton } from '../IconButton';
  */
 export function NameField({ text, errorText, hintText, onChangeText, onSubmit }) {
   const { t } = useTranslation();
-  const { fontFamily, fontSize } = useTextStyle('body');
+  const { fontFamily, fontSize } = useTextStyle('body', 'regular', text);
   const inputRef = useRef(null);
   const messageColor = errorText ? colors.errorText : colors.bodyText;
   const messageText = errorText ?? hintText;

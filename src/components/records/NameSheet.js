@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -62,10 +62,16 @@ function NameForm({ initialName, draftsRef, library, recordId, onSubmit, childre
 export function NameSheet({ isVisible, title, onSubmit, onClose, ...formProps }) {
   /** Unsubmitted text by `initialName`. */
   const draftsRef = useRef(new Map());
+  // One submission per opening: the keyboard's return key stays active while the sheet closes.
+  const canSubmitRef = useRef(isVisible);
+
+  useEffect(() => {
+    canSubmitRef.current = isVisible;
+  }, [isVisible]);
 
   const submitName = (name) => {
-    // The keyboard's return key stays active during the closing animation.
-    if (!isVisible) return;
+    if (!canSubmitRef.current) return;
+    canSubmitRef.current = false;
     draftsRef.current.clear();
     onSubmit(name);
     onClose();

@@ -33,7 +33,7 @@ export function RecordSheets({
       <BottomSheet title={record.name} isVisible={sheetName === 'menu'} onClose={closeSheet}>
         <View>
           <MenuRow
-            icon="pencil-outline"
+            icon="create-outline"
             title={t('storage.records.rename')}
             onPress={() => onSheetChange('rename')}
           />

@@ -85,6 +85,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingLeft: spacing.lg,
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.inactiveFill,
     backgroundColor: colors.outlineColor,
     boxShadow: FLOATING_SHADOW,
   },

@@ -6,6 +6,7 @@ import {
   keyReadFailed,
   keyWriteFailed,
   launchReadEnded,
+  selectAreAllKeysReady,
   selectIsLaunchReadDone,
 } from './storageSlice';
 import { STORED_FIELDS } from './storedFields';
@@ -23,6 +24,16 @@ function showFailureToast(action, { dispatch, getState }) {
   if (!isVisible) dispatch(toastShown({ message }));
 }
 
+const toastListeners = [
+  { matcher: isAnyOf(keyReadFailed, keyWriteFailed), effect: showFailureToast },
+  {
+    predicate: (action, state, previousState) =>
+      selectAreAllKeysReady(state) && !selectAreAllKeysReady(previousState),
+    effect: (action, { dispatch }) =>
+      dispatch(toastShown({ message: i18n.t('storage.recovered') })),
+  },
+];
+
 /** Reads every key of STORED_FIELDS once, and from then on writes each key that changes. */
 export const startPersistence =
   () =>
@@ -38,9 +49,7 @@ export const startPersistence =
       dispatch(addListener({ predicate, effect: writeChanges }));
       dispatch(addListener({ actionCreator: storageRetryRequested, effect: retryFailure }));
     }
-    dispatch(
-      addListener({ matcher: isAnyOf(keyReadFailed, keyWriteFailed), effect: showFailureToast }),
-    );
+    toastListeners.forEach((listener) => dispatch(addListener(listener)));
 
     await Promise.all(persistors.map((persistor) => persistor.readKey()));
     dispatch(launchReadEnded());

@@ -56,6 +56,10 @@ export function selectIsKeyWritable(state, key) {
   return ['ready', 'writeFailed'].includes(selectKeyStatus(state, key));
 }
 
+export function selectAreAllKeysReady(state) {
+  return Object.values(state.storage.statusesByKey).every((status) => status === 'ready');
+}
+
 /** Returns `{ type, keys }` to show to the user, or null. `type` is `damaged` or a key's status. */
 export const selectStorageProblem = createSelector(
   [(state) => state.storage],

@@ -103,6 +103,15 @@ describe('a failed write', () => {
     expect(await readStateAfterRelaunch(storage)).toMatchObject({ presets: [{ name: 'Misra 7' }] });
   });
 
+  test('has its toast replaced when Retry succeeds', async () => {
+    const { store } = await savePresetWithFailedWrite();
+
+    store.dispatch(storageRetryRequested());
+    await waitForPendingPromises();
+
+    expect(store.getState().toasts).toMatchObject([{ message: 'Everything is saved' }]);
+  });
+
   test('is no longer reported once a later write of its key succeeds', async () => {
     const { store } = await savePresetWithFailedWrite();
 
