@@ -22,6 +22,10 @@ module.exports = {
       displayName: 'ui',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
+      // These packages give React Native untranspiled modules.
+      transformIgnorePatterns: [
+        '/node_modules/(?!(@?react-native|@?expo|@react-navigation|immer|react-redux))',
+      ],
       testMatch: ['**/*.ui.test.js'],
       testPathIgnorePatterns: ignoredPaths,
       setupFilesAfterEnv: ['./test/failOnConsoleWarning.js'],
