@@ -26,7 +26,7 @@ const CYMBAL_MODES = [
   { frequencyHz: 9150, levelDb: -17, decayDbPerSecond: 220 },
 ];
 const WOOD_BLOCK_MODES = [
-  { frequencyHz: 2050, levelDb: 0, decayDbPerSecond: 620 },
+  { frequencyHz: 2050, levelDb: 0, decayDbPerSecond: 500 },
   { frequencyHz: 3620, levelDb: -8, decayDbPerSecond: 1100 },
   { frequencyHz: 5480, levelDb: -13, decayDbPerSecond: 1900 },
 ];
@@ -61,15 +61,15 @@ function synthesizeNoiseBurst({ durationMs, centerHz, decayDbPerSecond }) {
 
 function synthesizeClap() {
   const burst = synthesizeNoiseBurst({ durationMs: 130, centerHz: 2100, decayDbPerSecond: 460 });
-  return applySaturation(mixSignals([burst, synthesizeModes(PALM_MODES, 130)]), 9);
+  return applySaturation(mixSignals([burst, synthesizeModes(PALM_MODES, 130)]), 6);
 }
 
 function synthesizeCymbalWithClap() {
-  return mixSignals([synthesizeModes(CYMBAL_MODES, 650), applyGain(synthesizeClap(), -2)]);
+  return mixSignals([synthesizeModes(CYMBAL_MODES, 650), applyGain(synthesizeClap(), -5)]);
 }
 
 function synthesizeShaker() {
-  const burst = synthesizeNoiseBurst({ durationMs: 160, centerHz: 6000, decayDbPerSecond: 280 });
+  const burst = synthesizeNoiseBurst({ durationMs: 160, centerHz: 5500, decayDbPerSecond: 340 });
   return applySaturation(burst, 3);
 }
 
@@ -77,8 +77,8 @@ const CLICKS = [
   { name: 'samam', peakDb: -1, synthesizeSignal: synthesizeCymbalWithClap },
   { name: 'clap', peakDb: -2, synthesizeSignal: synthesizeClap },
   { name: 'wave', peakDb: -4, synthesizeSignal: synthesizeShaker },
-  { name: 'finger', peakDb: -4, synthesizeSignal: () => synthesizeModes(WOOD_BLOCK_MODES, 90) },
-  { name: 'none', peakDb: -11, synthesizeSignal: () => synthesizeModes(TICK_MODES, 40) },
+  { name: 'finger', peakDb: -2, synthesizeSignal: () => synthesizeModes(WOOD_BLOCK_MODES, 110) },
+  { name: 'none', peakDb: -8, synthesizeSignal: () => synthesizeModes(TICK_MODES, 40) },
 ];
 
 export function buildClickSamples() {

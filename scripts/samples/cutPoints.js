@@ -1,7 +1,7 @@
 // Times are milliseconds from the start of the source file. They are model-labelled, from
 // waveforms and spectrograms.
 
-const TA_TAKE = { source: 'ta', startMs: 102, vowelMs: 122, endMs: 320 };
+const TA_TAKE = { source: 'ta', startMs: 102, vowelMs: 121, endMs: 320 };
 
 /**
  * The takes of each syllable in KLettres' Spanish set. `coda` is a nasal that is joined on at
@@ -9,32 +9,32 @@ const TA_TAKE = { source: 'ta', startMs: 102, vowelMs: 122, endMs: 320 };
  */
 export const VOICE_CUT_POINTS = {
   ta: [TA_TAKE],
-  ka: [{ source: 'ka', startMs: 57, vowelMs: 83, endMs: 280 }],
+  ka: [{ source: 'ka', startMs: 57, vowelMs: 81, endMs: 280 }],
   ki: [
-    { source: 'ki', startMs: 53, vowelMs: 90, endMs: 280 },
     { source: 'qui', startMs: 95, vowelMs: 134, endMs: 310 },
+    { source: 'ki', startMs: 53, vowelMs: 90, endMs: 260 },
   ],
   // The cut starts at the burst, after the pre-voicing.
-  ṭa: [{ source: 'da', startMs: 213, vowelMs: 228, endMs: 410 }],
-  di: [{ source: 'di', startMs: 283, vowelMs: 313, endMs: 490 }],
+  ṭa: [{ source: 'da', startMs: 213, vowelMs: 227, endMs: 410 }],
+  di: [{ source: 'di', startMs: 286, vowelMs: 316, endMs: 490 }],
   mi: [{ source: 'mi', startMs: 160, vowelMs: 190, endMs: 370 }],
   ju: [
     { source: 'llu', startMs: 210, vowelMs: 256, endMs: 430 },
-    { source: 'yu', startMs: 137, vowelMs: 167, endMs: 360 },
+    { source: 'yu', startMs: 137, vowelMs: 167, endMs: 340 },
   ],
   nu: [{ source: 'nu', startMs: 233, vowelMs: 263, endMs: 430 }],
   gi: [{ source: 'gui', startMs: 159, vowelMs: 189, endMs: 350 }],
-  na: [{ source: 'na', startMs: 142, vowelMs: 172, endMs: 360 }],
+  na: [{ source: 'na', startMs: 143, vowelMs: 173, endMs: 320 }],
   tom: [
     {
       source: 'to',
       startMs: 142,
-      vowelMs: 162,
+      vowelMs: 161,
       endMs: 285,
       coda: { source: 'mo', startMs: 68, endMs: 142, speed: 0.99 },
     },
   ],
-  tam: [{ ...TA_TAKE, endMs: 235, coda: { source: 'ma', startMs: 75, endMs: 148, speed: 0.9 } }],
+  tam: [{ ...TA_TAKE, endMs: 222, coda: { source: 'ma', startMs: 75, endMs: 148, speed: 0.92 } }],
 };
 
 /** The takes of each stroke among Sonic Pi's `tabla_*` samples. */
@@ -54,8 +54,6 @@ export const TABLA_CUT_POINTS = {
     { source: 'tas3', attackMs: 0.5, endMs: 600 },
     { source: 'tas2', attackMs: 0.3, endMs: 600 },
   ],
-  ghe: [
-    { source: 'ghe1', attackMs: 5.2, endMs: 450 },
-    { source: 'ghe4', attackMs: 0.5, endMs: 450 },
-  ],
+  // The other takes are clipped, or ring for seconds.
+  ghe: [{ source: 'ghe1', attackMs: 5.2, endMs: 450 }],
 };

@@ -7,7 +7,7 @@ const A2_HZ = 110;
 const LOOP_SEMITONES = [1, 4, 7, 10];
 const ROUND_SECONDS = 3.7;
 const ROUND_COUNT = 2;
-const LEVEL_DB = -17;
+const LEVEL_DB = -19;
 
 // Pa, Sa, Sa and low Sa. The two Sa strings are detuned, so that their high partials beat slowly.
 const STRINGS = [
@@ -45,7 +45,7 @@ const STRINGS = [
   },
 ];
 // A string is silent from the moment the finger lands on it until the next pluck.
-const DAMPED_SECONDS = 0.2;
+const DAMPED_SECONDS = 0.3;
 const LEVEL_VARIATION_DB = 0.8;
 const JAWARI_VARIATION = 0.1;
 
@@ -59,13 +59,24 @@ function createPluck(string, saHz, getRandom) {
   };
 }
 
-/** A pluck that rings past the end of the loop wraps to its start, so the loop has no seam. */
+function roundToPeriodFrames(seconds, frequencyHz) {
+  return Math.round((Math.round(seconds * frequencyHz) / frequencyHz) * SAMPLE_RATE);
+}
+
+/**
+ * A pluck that rings past the end of the loop wraps to its start, so the loop has no seam. The loop
+ * and each pluck's start are whole periods of the strings: a phase jump would shift the pitch that
+ * a tuner reads.
+ */
 function synthesizeLoop(saHz, getRandom) {
-  const loop = new Float32Array(Math.round(ROUND_COUNT * ROUND_SECONDS * SAMPLE_RATE));
+  const commonFundamentalHz = saHz / 4;
+  const loop = new Float32Array(
+    roundToPeriodFrames(ROUND_COUNT * ROUND_SECONDS, commonFundamentalHz),
+  );
   for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
     for (const string of STRINGS) {
       const startSeconds = roundIndex * ROUND_SECONDS + string.pluckSeconds;
-      const startFrame = Math.round(startSeconds * SAMPLE_RATE);
+      const startFrame = roundToPeriodFrames(startSeconds, saHz * string.ratio);
       synthesizePluck(createPluck(string, saHz, getRandom), getRandom).forEach((value, index) => {
         loop[(startFrame + index) % loop.length] += value;
       });

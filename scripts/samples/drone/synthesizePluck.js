@@ -11,17 +11,17 @@ import {
 // Pairs of frequency (Hz) and level (dB), fitted to the octave bands of a real tambura.
 const BODY_RESPONSE = [
   [50, -14],
-  [125, -4],
-  [250, -5],
-  [350, -3],
-  [500, 6],
+  [125, -2.5],
+  [250, -1],
+  [350, 0],
+  [500, 8.5],
   [750, -4],
   [1000, -5],
-  [2000, -6],
-  [3000, -12],
-  [5600, -13],
-  [9000, -17],
-  [11000, -30],
+  [2000, -8],
+  [3000, -15],
+  [5600, -16],
+  [9000, -19],
+  [11000, -33],
 ];
 const MAX_PARTIAL_HZ = BODY_RESPONSE.at(-1)[0];
 const BODY_RIPPLE_DB = 2.5;
@@ -30,17 +30,19 @@ const JAWARI_END_HZ = 450;
 const JAWARI_RISE_SECONDS = 0.16;
 // The main band and two weaker ones that fall with it, at multiples of its centre frequency.
 const JAWARI_BANDS = [
-  { ratio: 1, gain: 6, widthOctaves: 0.24 },
-  { ratio: 2.3, gain: 1.8, widthOctaves: 0.2 },
-  { ratio: 3.8, gain: 1, widthOctaves: 0.2 },
+  { ratio: 1, gain: 9, widthOctaves: 0.2 },
+  { ratio: 2.3, gain: 3.5, widthOctaves: 0.14 },
+  { ratio: 3.8, gain: 2.5, widthOctaves: 0.12 },
 ];
 
-const DECAY_DB_PER_SECOND = 2;
-const DECAY_DB_PER_SECOND_PER_KHZ = 0.3;
+const DECAY_DB_PER_SECOND = 3;
+const DECAY_DB_PER_SECOND_PER_KHZ = 0.4;
 // Stiffness spreads each period's pulse into a chirp that lasts this fraction of the period.
 const DISPERSION_PERIODS = 1.5;
+// The low partials, which carry the pitch, keep their phase from pluck to pluck.
+const PHASE_JITTER_RAMP_HZ = [400, 2000];
 const MODULATION_DEPTH = 0.3;
-const ATTACK_MS = 12;
+const ATTACK_MS = 8;
 const DAMPING_MS = 90;
 const CONTROL_PERIOD_FRAMES = 96;
 
@@ -103,7 +105,8 @@ export function synthesizePluck(pluck, getRandom) {
   const partialCount = Math.floor(MAX_PARTIAL_HZ / pluck.fundamentalHz);
   for (let harmonic = 1; harmonic <= partialCount; harmonic += 1) {
     const frequencyHz = harmonic * pluck.fundamentalHz;
-    const phase = (Math.PI * DISPERSION_PERIODS * harmonic ** 2) / partialCount + getRandom();
+    const chirpPhase = (Math.PI * DISPERSION_PERIODS * harmonic ** 2) / partialCount;
+    const phase = chirpPhase + getRandom() * computeRamp(frequencyHz, ...PHASE_JITTER_RAMP_HZ);
     addPartial(output, frequencyHz, phase, createPartialEnvelope(frequencyHz, pluck, getRandom));
   }
   return applyFades(output, ATTACK_MS, DAMPING_MS);

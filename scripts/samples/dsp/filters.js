@@ -23,6 +23,11 @@ export function applyHighPass(signal, cutoffHz) {
   return applyBiquad(signal, [b0, -2 * b0, b0], [1 + alpha, -2 * cosine, 1 - alpha]);
 }
 
+/** Filters forward and backward, which keeps the waveform's shape and so its crest factor. */
+export function applyZeroPhaseHighPass(signal, cutoffHz) {
+  return applyHighPass(applyHighPass(signal, cutoffHz).reverse(), cutoffHz).reverse();
+}
+
 export function applyLowPass(signal, cutoffHz) {
   const { cosine, alpha } = getFilterTerms(cutoffHz);
   const b0 = (1 - cosine) / 2;

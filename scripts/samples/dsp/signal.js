@@ -30,6 +30,11 @@ export function mixSignals(signals) {
   );
 }
 
+/** Appends silence up to `durationMs`. */
+export function padSignal(signal, durationMs) {
+  return mixSignals([signal, new Float32Array(convertMsToFrames(durationMs))]);
+}
+
 export function applyGain(signal, gainDb) {
   const gain = convertDbToGain(gainDb);
   return signal.map((value) => value * gain);

@@ -3,7 +3,7 @@ import { applyGain, measurePeakDb } from '../dsp/signal';
 import { planVariants } from '../variants';
 import { prepareSyllable } from './prepareSyllable';
 
-const VOWEL_LEVEL_DB = -14;
+const VOWEL_LEVEL_DB = -13;
 const MAX_PEAK_DB = -1;
 
 /** Builds the voice layer. `readTakes(syllableId)` returns a list of `{ signal, onsetMs }`. */

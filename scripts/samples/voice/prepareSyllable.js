@@ -1,4 +1,4 @@
-import { applyBandPass, applyHighShelf } from '../dsp/filters';
+import { applyHighShelf } from '../dsp/filters';
 import {
   applyEnvelope,
   applyFades,
@@ -11,6 +11,7 @@ import {
   measureRmsDb,
   sliceSignal,
 } from '../dsp/signal';
+import { measureBandShareDb } from '../dsp/spectrum';
 import { crossfadeSignals, stretchTime } from '../dsp/splice';
 import { applyDecayAndTone } from '../variants';
 
@@ -22,14 +23,15 @@ const BURST_OVERLAP_MS = 4;
 // At practice tempos the next syllable cuts off most of what follows the vowel's first 100 ms.
 const VOWEL_BODY_MS = 100;
 const SPEAKER_BAND_HZ = [700, 4000];
-const MIN_SPEAKER_BAND_SHARE_DB = -6.5;
-const MAX_SPEAKER_BAND_BOOST_DB = 12;
+const MIN_SPEAKER_BAND_SHARE_DB = -7;
+const MAX_SPEAKER_BAND_BOOST_DB = 14;
 
 const ATTACK_WINDOW_MS = 11;
 const ATTACK_RAMP_MS = 4;
 const ATTACK_LEVEL_DB = -1.5;
 const MAX_ATTACK_BOOST_DB = 10;
-const MAX_CONSONANT_LEVEL_DB = -9;
+const CONSONANT_LEVEL_DB = -11;
+const MAX_CONSONANT_BOOST_DB = 4;
 
 const UNSTRETCHED_VOWEL_MS = 10;
 const FADE_IN_MS = 3;
@@ -43,12 +45,8 @@ function shortenConsonant({ signal, onsetMs }) {
   return { signal: crossfadeSignals(burst, rest, BURST_OVERLAP_MS), onsetMs: MAX_ONSET_MS };
 }
 
-function measureVowelLevels(signal, onsetMs) {
-  const vowel = sliceSignal(signal, onsetMs, onsetMs + VOWEL_BODY_MS);
-  return {
-    fullBandDb: measureRmsDb(vowel),
-    speakerBandDb: measureRmsDb(applyBandPass(vowel, ...SPEAKER_BAND_HZ)),
-  };
+function getVowelBody(signal, onsetMs) {
+  return sliceSignal(signal, onsetMs, onsetMs + VOWEL_BODY_MS);
 }
 
 /** Boosts the band that a phone speaker reproduces; most energy of "i" and "u" lies below it. */
@@ -56,8 +54,8 @@ function boostSpeakerBand(signal, onsetMs) {
   const [lowHz, highHz] = SPEAKER_BAND_HZ;
   let boosted = signal;
   for (let boostDb = 1; boostDb <= MAX_SPEAKER_BAND_BOOST_DB; boostDb += 1) {
-    const { fullBandDb, speakerBandDb } = measureVowelLevels(boosted, onsetMs);
-    if (speakerBandDb - fullBandDb >= MIN_SPEAKER_BAND_SHARE_DB) break;
+    const shareDb = measureBandShareDb(getVowelBody(boosted, onsetMs), lowHz, highHz);
+    if (shareDb >= MIN_SPEAKER_BAND_SHARE_DB) break;
     boosted = applyHighShelf(applyHighShelf(signal, lowHz, boostDb), highHz, -boostDb / 2);
   }
   return boosted;
@@ -69,36 +67,32 @@ function boostSpeakerBand(signal, onsetMs) {
  * vowel's peak.
  */
 function sharpenAttack(signal, onsetMs) {
-  const vowel = sliceSignal(signal, onsetMs, onsetMs + VOWEL_BODY_MS);
-  const envelopeDb = measureEnvelopeDb(vowel, ATTACK_WINDOW_MS);
+  const envelopeDb = measureEnvelopeDb(getVowelBody(signal, onsetMs), ATTACK_WINDOW_MS);
   const peakDb = Math.max(...envelopeDb);
   // The running maximum makes the boost fall monotonically and end at the vowel's peak.
-  const getBoostDb = (vowelMs) => {
+  const boostsDb = envelopeDb.map((_, vowelMs) => {
     const reachedDb = Math.max(...envelopeDb.slice(0, vowelMs + 1));
     return clampValue(peakDb + ATTACK_LEVEL_DB - reachedDb, 0, MAX_ATTACK_BOOST_DB);
-  };
+  });
   const consonant = sliceSignal(signal, 0, onsetMs);
   const consonantDb = Math.max(...measureEnvelopeDb(consonant, ATTACK_WINDOW_MS));
-  const consonantGainDb = Math.min(0, peakDb + MAX_CONSONANT_LEVEL_DB - consonantDb);
+  const consonantGainDb = Math.min(
+    MAX_CONSONANT_BOOST_DB,
+    peakDb + CONSONANT_LEVEL_DB - consonantDb,
+  );
 
   return applyEnvelope(signal, (timeMs) => {
     const vowelMs = Math.max(0, timeMs - onsetMs);
-    const wholeMs = Math.floor(vowelMs);
-    const boostDb = interpolateLinear(getBoostDb(wholeMs), getBoostDb(wholeMs + 1), vowelMs % 1);
+    const [fromDb = 0, toDb = 0] = boostsDb.slice(Math.floor(vowelMs), Math.floor(vowelMs) + 2);
+    const boostDb = interpolateLinear(fromDb, toDb, vowelMs % 1);
     const ramp = computeRamp(timeMs, onsetMs - ATTACK_RAMP_MS / 2, onsetMs + ATTACK_RAMP_MS / 2);
     return convertDbToGain(interpolateLinear(consonantGainDb, boostDb, ramp));
   });
 }
 
-/** Sets the mean of the vowel's levels on headphones and on a phone speaker to 0 dB. */
-function normalizeLoudness(signal, onsetMs) {
-  const { fullBandDb, speakerBandDb } = measureVowelLevels(signal, onsetMs);
-  return applyGain(signal, -(fullBandDb + speakerBandDb) / 2);
-}
-
 /**
  * Prepares one variant of a take that starts at its consonant and whose vowel starts at `onsetMs`.
- * All results are equally loud, and exceed full scale until the caller sets the layer's gain.
+ * The vowel's RMS level is 0 dB, so the result exceeds full scale until the caller attenuates it.
  */
 export function prepareSyllable(take, derivation) {
   const { signal, onsetMs } = shortenConsonant(take);
@@ -106,5 +100,5 @@ export function prepareSyllable(take, derivation) {
   const stretched = stretchTime(boosted, onsetMs + UNSTRETCHED_VOWEL_MS, derivation.lengthFactor);
   const sharpened = sharpenAttack(applyDecayAndTone(stretched, onsetMs, derivation), onsetMs);
   const faded = applyFades(sharpened, FADE_IN_MS, FADE_OUT_MS);
-  return { signal: normalizeLoudness(faded, onsetMs), onsetMs };
+  return { signal: applyGain(faded, -measureRmsDb(getVowelBody(faded, onsetMs))), onsetMs };
 }
