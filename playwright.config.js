@@ -7,7 +7,10 @@ const PORT = 8790;
 const { PREVIEW_URL } = process.env;
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'screenshots', testDir: 'test/screenStates' },
+  ],
   fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,

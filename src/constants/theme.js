@@ -61,7 +61,7 @@ export const FLOATING_SHADOW = '0 4px 16px #00000066';
 
 /** Text variants. `maxScale` caps the system text size so that large type still fits a phone. */
 export const typography = {
-  syllable: { fontSize: 58, lineHeight: 68, weight: 'heavy', maxScale: 1 },
+  syllable: { fontSize: 58, lineHeight: 78, weight: 'heavy', maxScale: 1 },
   tempo: { fontSize: 32, lineHeight: 36, weight: 'heavy', maxScale: 1 },
   title: { fontSize: 26, lineHeight: 32, weight: 'heavy', maxScale: 1.2 },
   subtitle: { fontSize: 20, lineHeight: 26, weight: 'heavy', maxScale: 1.5 },

@@ -1,0 +1,56 @@
+/**
+ * Scales the text now on `page` as a phone's text size setting does. The browser preview ignores
+ * `maxFontSizeMultiplier` and `allowFontScaling`, so they are read from the Text component's props.
+ */
+export function emulateTextScale(page, textScale) {
+  return page.evaluate((systemScale) => {
+    const getTextProps = (element) => {
+      let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+      while (fiber && !['Text', 'TextInput'].includes(fiber.type?.displayName))
+        fiber = fiber.return;
+      return fiber.memoizedProps;
+    };
+    for (const element of document.querySelectorAll('[style*="font-size"]')) {
+      const { allowFontScaling = true, maxFontSizeMultiplier = systemScale } =
+        getTextProps(element);
+      const scale = allowFontScaling ? Math.min(systemScale, maxFontSizeMultiplier) : 1;
+      for (const property of ['fontSize', 'lineHeight']) {
+        element.style[property] &&= `${parseFloat(element.style[property]) * scale}px`;
+      }
+    }
+  }, textScale);
+}
+
+/** Returns a description of each text on `page` that is truncated, broken inside a word or partly off screen. */
+export function listTextLayoutFaults(page) {
+  return page.evaluate(() => {
+    const listWordRects = (textNode) =>
+      [...textNode.data.matchAll(/[\p{L}\p{M}\p{N}]+/gu)].map(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(textNode, index);
+        range.setEnd(textNode, index + word.length);
+        return [...range.getClientRects()];
+      });
+    const isOnTop = (element, { left, top, height }) => {
+      const hitElement = document.elementFromPoint(Math.max(1, left + 1), top + height / 2);
+      return hitElement === element;
+    };
+    const findFault = (element) => {
+      const wordRects = [...element.childNodes]
+        .filter((node) => node instanceof Text)
+        .flatMap(listWordRects);
+      if (wordRects.length === 0) return null;
+      if (element.scrollWidth > element.clientWidth + 1) return 'truncated';
+      if (wordRects.some((rects) => new Set(rects.map((rect) => rect.top)).size > 1))
+        return 'broken inside a word';
+      const isCutOff = (rect) =>
+        (rect.left < 0 || rect.right > innerWidth) && isOnTop(element, rect);
+      return wordRects.flat().some(isCutOff) ? 'partly off screen' : null;
+    };
+    const faults = [...document.querySelectorAll('[dir]')]
+      .filter((element) => element.checkVisibility())
+      .map((element) => [element.textContent, findFault(element)])
+      .filter(([, fault]) => fault !== null);
+    return [...new Set(faults.map(([text, fault]) => `"${text.slice(0, 60)}" is ${fault}`))];
+  });
+}

@@ -1,0 +1,33 @@
+import { callDevice, playFor, tapButton, tapMatch } from './steps';
+import { storeProgress } from './storedValues';
+
+function defineListState(doneCount, ...steps) {
+  return {
+    storedValues: storeProgress(doneCount),
+    steps: [tapButton('home.lessons.label', { doneCount, lessonCount: 22 }), ...steps],
+  };
+}
+
+function defineLessonState(lessonId, ...steps) {
+  return defineListState(lessonId - 1, tapMatch('lessons.lessonNumber', { lessonId }), ...steps);
+}
+
+export const LESSON_STATES = {
+  'lessons-none-done': defineListState(0),
+  'lessons-some-done': defineListState(3),
+  'lessons-all-done': defineListState(22),
+  'lessons-glossary': defineListState(0, tapButton('lessons.glossary')),
+  'lesson-first': defineLessonState(1),
+  'lesson-playing': defineLessonState(6, playFor(5.1)),
+  'lesson-two-lanes': defineLessonState(10, playFor(5.3)),
+  'lesson-realigned': defineLessonState(10, playFor(24.1)),
+  'lesson-your-turn': defineLessonState(
+    3,
+    tapMatch('lessons.listenAndRepeat', {}, 'switch'),
+    playFor(9.1),
+  ),
+  'lesson-korvai': defineLessonState(22, playFor(4.1)),
+  'lesson-paused': defineLessonState(2, playFor(1), callDevice('interrupt')),
+  'lesson-done-sheet': defineLessonState(3, tapButton('lessons.markDone')),
+  'lesson-last-done-sheet': defineLessonState(22, tapButton('lessons.markDone')),
+};
