@@ -1,6 +1,22 @@
 import { StyleSheet, Text } from 'react-native';
+import { TYPEFACES } from '../constants/fonts';
 import { colors, typography } from '../constants/theme';
 import { useTextStyle } from '../hooks/useTextStyle';
+
+const FRACTION = /([¼½¾⅓⅔])/;
+
+/** Sets the fractions of `text` in Inter, because the Noto fonts have no glyphs for them. */
+function renderFractions(text, weight) {
+  return text.split(FRACTION).map((part, index) =>
+    FRACTION.test(part) ? (
+      <Text key={index} style={{ fontFamily: TYPEFACES.en.families[weight] }}>
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
+}
 
 /**
  * All text in the app. `variant` is a key of `typography`; `weight` is regular, bold or heavy.
@@ -8,24 +24,24 @@ import { useTextStyle } from '../hooks/useTextStyle';
  */
 export function AppText({
   variant = 'body',
-  weight,
+  weight = typography[variant].weight,
   color = colors.titleText,
   align,
   isTabular = false,
   style,
+  children,
   ...textProps
 }) {
-  const fontStyle = useTextStyle(
-    variant,
-    weight,
-    typeof textProps.children === 'string' ? textProps.children : '',
-  );
+  const text = typeof children === 'string' ? children : '';
+  const fontStyle = useTextStyle(variant, weight, text);
   return (
     <Text
       maxFontSizeMultiplier={typography[variant].maxScale}
       style={[fontStyle, { color, textAlign: align }, isTabular && styles.tabular, style]}
       {...textProps}
-    />
+    >
+      {FRACTION.test(text) ? renderFractions(text, weight) : children}
+    </Text>
   );
 }
 

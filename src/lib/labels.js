@@ -22,10 +22,6 @@ export function formatSyllables(t, syllables) {
   return syllables.map((syllable) => formatSyllable(t, syllable)).join(' ');
 }
 
-export function formatPitch(dronePitch) {
-  return dronePitch.replace('#', '♯');
-}
-
 export function joinLabels(...labels) {
   return labels.join(' · ');
 }

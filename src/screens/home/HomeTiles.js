@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, jatiColors, spacing } from '../../constants/theme';
-import { formatPitch, formatTalaName, joinLabels } from '../../lib/labels';
+import { formatTalaName, joinLabels } from '../../lib/labels';
 import { LESSONS } from '../../lib/lessons/lessons';
 import { selectPhraseCount } from '../../store/phrasesSlice';
 import { selectDoneLessonCount } from '../../store/progressSlice';
@@ -70,7 +70,7 @@ function SettingsTile() {
       isWide
       routeName="Settings"
       title={t('home.settings.title')}
-      detail={t('home.settings.detail', { pitch: formatPitch(dronePitch) })}
+      detail={t('home.settings.detail', { pitch: dronePitch })}
     >
       <TileIcon name="options" color={colors.phraseHighlight} />
     </HomeTile>

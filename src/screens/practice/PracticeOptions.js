@@ -5,7 +5,6 @@ import { SegmentedControl, ToggleSegment } from '../../components/SegmentedContr
 import { SoundControl, SpeedControl } from '../../components/pickers/RecitationControls';
 import { PHRASE_MODES } from '../../constants/music';
 import { spacing } from '../../constants/theme';
-import { formatPitch } from '../../lib/labels';
 import { practiceChanged } from '../../store/practiceSlice';
 
 /** The phrase mode, speed, sound and drone controls. */
@@ -30,7 +29,7 @@ export function PracticeOptions() {
         style={styles.wideControl}
       />
       <ToggleSegment
-        title={t('practice.drone', { pitch: formatPitch(dronePitch) })}
+        title={t('practice.drone', { pitch: dronePitch })}
         isOn={droneOn}
         onChange={createChangeHandler('droneOn')}
         style={styles.narrowControl}

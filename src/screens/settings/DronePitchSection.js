@@ -6,12 +6,12 @@ import { PressableControl } from '../../components/PressableControl';
 import { SectionLabel } from '../../components/SectionLabel';
 import { DRONE_PITCHES } from '../../constants/music';
 import { colors, spacing } from '../../constants/theme';
-import { formatPitch, joinLabels } from '../../lib/labels';
+import { joinLabels } from '../../lib/labels';
 import { KATTAI_NAMES } from '../../lib/settings';
 import { useSetting } from './useSetting';
 
 function formatPitchWithKattai(t, pitch) {
-  return joinLabels(formatPitch(pitch), t('settings.kattai', { kattai: KATTAI_NAMES[pitch] }));
+  return joinLabels(pitch, t('settings.kattai', { kattai: KATTAI_NAMES[pitch] }));
 }
 
 function PitchOption({ pitch, isSelected, onPress }) {
@@ -29,7 +29,7 @@ function PitchOption({ pitch, isSelected, onPress }) {
         color={isSelected ? colors.actionText : colors.titleText}
         maxFontSizeMultiplier={1.5}
       >
-        {formatPitch(pitch)}
+        {pitch}
       </AppText>
       <AppText
         variant="diagram"
