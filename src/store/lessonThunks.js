@@ -5,10 +5,8 @@ import { i18n } from '../locales/i18n';
 import { openPhrase } from './explorerThunks';
 import { selectCurrentLesson, selectLessonTempo } from './lessonSlice';
 import { playbackStopped } from './playbackSlice';
-import { practiceLoaded } from './practiceSlice';
 import { lessonMarked, lessonOpened } from './progressSlice';
-import { toastShown } from './toastsSlice';
-import { trainerLoaded } from './trainerSlice';
+import { replacePracticeSetup } from './replacePracticeSetup';
 
 function selectLessonConfig(state) {
   return { ...selectCurrentLesson(state).config, tempoBpm: selectLessonTempo(state) };
@@ -32,15 +30,10 @@ export const completeLesson = () => (dispatch, getState) => {
 /** Also resets the Trainer, whose nadai ladder would override the lesson's nadai. */
 export const copyLessonToPractice = () => (dispatch, getState) => {
   const state = getState();
+  const setup = { config: selectLessonConfig(state), trainer: DEFAULT_TRAINER_OPTIONS };
+  const message = i18n.t('lessons.copiedToPractice', { lessonId: selectCurrentLesson(state).id });
   dispatch(stopLessonPlayback());
-  dispatch(practiceLoaded(selectLessonConfig(state)));
-  dispatch(trainerLoaded(DEFAULT_TRAINER_OPTIONS));
-  dispatch(
-    toastShown({
-      message: i18n.t('lessons.copiedToPractice', { lessonId: selectCurrentLesson(state).id }),
-      undoActions: [practiceLoaded(state.practice), trainerLoaded(state.trainer)],
-    }),
-  );
+  dispatch(replacePracticeSetup(setup, message));
 };
 
 /** The current lesson must have a `cadence`. */

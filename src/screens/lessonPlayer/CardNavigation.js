@@ -24,7 +24,7 @@ function ForwardButton({ title, label = title, ...controlProps }) {
   );
 }
 
-/** Back, a dot per card, and Next. On the last card of a done lesson, Next opens the next lesson. */
+/** Back, a dot per card, and Next. The last card of a done lesson leads to the following lesson. */
 export function CardNavigation({ lesson, isDone, cardIndex, onCardRequest }) {
   const { t } = useTranslation();
   const openLesson = useOpenLesson();
@@ -53,7 +53,10 @@ export function CardNavigation({ lesson, isDone, cardIndex, onCardRequest }) {
         ))}
       </View>
       {isLastCard && isDone && nextLesson ? (
-        <ForwardButton title={t('lessons.nextLesson')} onPress={() => openLesson(nextLesson.id)} />
+        <ForwardButton
+          title={t('lessons.lessonNumber', { lessonId: nextLesson.id })}
+          onPress={() => openLesson(nextLesson.id)}
+        />
       ) : (
         <ForwardButton
           title={t('lessons.next')}

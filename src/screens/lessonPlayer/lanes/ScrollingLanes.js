@@ -17,7 +17,7 @@ export const VIEWPORT_HEIGHT = STRIP_HEIGHT + 2 * spacing.xs;
 const MAX_PULSE_WIDTH = 28;
 const MIN_VISIBLE_BEATS = 2;
 // The cursor stands left of centre, so that most of the view is what comes next.
-const CURSOR_FRACTION = 0.22;
+const CURSOR_FRACTION = 0.34;
 const CURSOR_WIDTH = 2;
 const CLEAR_BACKGROUND = applyOpacity(colors.cardBackground, 0);
 const EDGE_FADE = {

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../constants/theme';
+import { getGestureColor } from '../../lib/gestureColor';
+import { AppText } from '../AppText';
+
+/** A beat's number and the name of its gesture, in a row. */
+export function BeatHeading({ beatIndex, gesture, style }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.heading, style]}>
+      <AppText
+        variant="control"
+        weight="heavy"
+        maxFontSizeMultiplier={1}
+        color={beatIndex === 0 ? colors.actionFill : colors.titleText}
+      >
+        {beatIndex + 1}
+      </AppText>
+      <AppText
+        variant="diagram"
+        weight="bold"
+        numberOfLines={1}
+        color={getGestureColor(gesture)}
+        style={styles.gesture}
+      >
+        {t(`music.gestures.${gesture}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  gesture: { flexShrink: 1 },
+});
