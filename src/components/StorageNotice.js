@@ -11,6 +11,7 @@ const RETRY_BUTTON = { titleKey: 'common.retry', createAction: storageRetryReque
 const NOTICES = {
   readFailed: { variant: 'error', button: RETRY_BUTTON },
   writeFailed: { variant: 'error', button: RETRY_BUTTON },
+  sizeExceeded: { variant: 'error' },
   newerVersion: { variant: 'error' },
   damaged: {
     variant: 'warning',

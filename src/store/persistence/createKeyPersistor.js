@@ -2,13 +2,14 @@ import {
   damageFound,
   keyRead,
   keyReadFailed,
+  keySizeExceeded,
   keyWriteFailed,
   keyWritten,
   newerVersionFound,
   selectIsKeyWritable,
   selectKeyStatus,
 } from './storageSlice';
-import { decodeStoredText, encodeStoredText } from './storedText';
+import { decodeStoredText, encodeStoredText, EntrySizeError } from './storedText';
 
 /** Stores `text` under the first free `<key>.backup.<n>`, unless a backup already holds it. */
 async function writeBackup(storage, key, text) {
@@ -75,7 +76,8 @@ export function createKeyPersistor({ key, fields, storage, dispatch, getState })
       }
       dispatch(keyWritten({ key }));
     } catch (error) {
-      dispatch(keyWriteFailed({ key, reason: error.message }));
+      const createFailure = error instanceof EntrySizeError ? keySizeExceeded : keyWriteFailed;
+      dispatch(createFailure({ key, reason: error.message }));
     }
     isWriting = false;
   }

@@ -4,6 +4,7 @@ import { toastShown } from '../toastsSlice';
 import { createKeyPersistor } from './createKeyPersistor';
 import {
   keyReadFailed,
+  keySizeExceeded,
   keyWriteFailed,
   launchReadEnded,
   selectAreAllKeysReady,
@@ -25,7 +26,7 @@ function showFailureToast(action, { dispatch, getState }) {
 }
 
 const toastListeners = [
-  { matcher: isAnyOf(keyReadFailed, keyWriteFailed), effect: showFailureToast },
+  { matcher: isAnyOf(keyReadFailed, keySizeExceeded, keyWriteFailed), effect: showFailureToast },
   {
     predicate: (action, state, previousState) =>
       selectAreAllKeysReady(state) && !selectAreAllKeysReady(previousState),

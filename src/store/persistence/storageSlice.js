@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 /** The statuses that the user is told about, most urgent first. */
-const PROBLEM_STATUSES = ['readFailed', 'writeFailed', 'newerVersion'];
+const PROBLEM_STATUSES = ['readFailed', 'writeFailed', 'sizeExceeded', 'newerVersion'];
 
 function createStatusReducer(status) {
   return (storage, { payload: { key } }) => {
@@ -26,6 +26,7 @@ export const storageSlice = createSlice({
     keyWritten: createStatusReducer('ready'),
     keyReadFailed: createStatusReducer('readFailed'),
     keyWriteFailed: createStatusReducer('writeFailed'),
+    keySizeExceeded: createStatusReducer('sizeExceeded'),
     newerVersionFound: createStatusReducer('newerVersion'),
     damageFound(storage, { payload: { key } }) {
       storage.damagedKeys.push(key);
@@ -41,6 +42,7 @@ export const {
   damageFound,
   keyRead,
   keyReadFailed,
+  keySizeExceeded,
   keyWriteFailed,
   keyWritten,
   launchReadEnded,
@@ -53,7 +55,7 @@ export const selectKeyStatus = (state, key) => state.storage.statusesByKey[key];
 
 /** False while a write could overwrite data that has not been loaded. */
 export function selectIsKeyWritable(state, key) {
-  return ['ready', 'writeFailed'].includes(selectKeyStatus(state, key));
+  return ['ready', 'writeFailed', 'sizeExceeded'].includes(selectKeyStatus(state, key));
 }
 
 export function selectAreAllKeysReady(state) {

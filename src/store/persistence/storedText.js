@@ -2,6 +2,8 @@ const SCHEMA_VERSION = 1;
 // Android writes a larger entry, but cannot read it back: its CursorWindow holds 2 MiB.
 const MAX_ENTRY_BYTES = 2_000_000;
 
+export class EntrySizeError extends Error {}
+
 function parseJsonOrNull(text) {
   try {
     return JSON.parse(text);
@@ -10,12 +12,12 @@ function parseJsonOrNull(text) {
   }
 }
 
-/** Returns the text to store for `valuesByField`. Throws if it exceeds MAX_ENTRY_BYTES. */
+/** Returns the text to store for `valuesByField`. Throws EntrySizeError above MAX_ENTRY_BYTES. */
 export function encodeStoredText(valuesByField) {
   const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...valuesByField });
   const byteCount = new TextEncoder().encode(text).length;
   if (byteCount > MAX_ENTRY_BYTES) {
-    throw new RangeError(`The entry has ${byteCount} bytes; the maximum is ${MAX_ENTRY_BYTES}`);
+    throw new EntrySizeError(`The entry has ${byteCount} bytes; the maximum is ${MAX_ENTRY_BYTES}`);
   }
   return text;
 }

@@ -56,7 +56,7 @@ test('a value too large for Android to read back is not written', async () => {
   store.dispatch(savePreset('new', 'New'));
   await waitForPendingPromises();
 
-  expect(selectStorageProblem(store.getState()).type).toBe('writeFailed');
+  expect(selectStorageProblem(store.getState()).type).toBe('sizeExceeded');
   expect(storage.writtenKeys).toEqual([]);
 });
 
