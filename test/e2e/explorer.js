@@ -1,6 +1,8 @@
 import { getButton, launchApp, openTab, waitForSheetToClose } from './app';
+import { disableToastTimeout } from './toasts';
 
 export async function launchExplorer(page) {
+  await disableToastTimeout(page);
   await launchApp(page);
   await openTab(page, 'Explorer');
 }
@@ -52,6 +54,8 @@ export async function getCenter(locator) {
 }
 
 const MOVE_STEP_COUNT = 6;
+// A finger lifted sooner after moving starts a fling, during which Chromium discards the next tap.
+const FLING_TIMEOUT_MS = 150;
 
 /** Puts a finger on the centre of `locator`. Returns its `start` point, `moveTo(point)` and `lift()`. */
 export async function pressFinger(page, locator) {
@@ -75,7 +79,12 @@ export async function pressFinger(page, locator) {
     position = target;
     await Promise.all([touchStart, ...moves]);
   }
-  return { start, moveTo, lift: () => sendTouch('touchEnd', []) };
+
+  async function lift() {
+    await page.waitForTimeout(FLING_TIMEOUT_MS);
+    await sendTouch('touchEnd', []);
+  }
+  return { start, moveTo, lift };
 }
 
 /** Holds the tile at `index` until it lifts, and returns the finger. */

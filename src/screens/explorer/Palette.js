@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { surfaceStyles } from '../../components/Card';
@@ -21,8 +21,10 @@ const REST_UNITS = [1, 2, 3, 4];
 /** Syllables on the first line of each jati, so that the lines break between its words. */
 const FIRST_LINE_LENGTHS = { 3: 3, 4: 2, 5: 2, 6: 4, 7: 3, 8: 4, 9: 4 };
 const MAX_TEXT_SCALE = 1.3;
+// In a shorter window the jatis scroll in one row, which leaves a second row to the timeline.
+const MIN_TWO_ROW_WINDOW_HEIGHT = 720;
 
-function JatiButton({ units, onAppend, isDisabled }) {
+function JatiButton({ units, onAppend, isDisabled, style }) {
   const { t } = useTranslation();
   const tile = createJatiTile(units);
   const steps = getTileSteps(tile);
@@ -33,7 +35,7 @@ function JatiButton({ units, onAppend, isDisabled }) {
       accessibilityHint={formatSyllables(t, steps)}
       isDisabled={isDisabled}
       onPress={() => onAppend(tile)}
-      style={[surfaceStyles.control, styles.button]}
+      style={[surfaceStyles.control, styles.button, style]}
     >
       <AppText variant="subtitle" color={getTileColor(tile)} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {units}
@@ -46,6 +48,31 @@ function JatiButton({ units, onAppend, isDisabled }) {
       </AppText>
     </PressableControl>
   );
+}
+
+function JatiRows(buttonProps) {
+  const { height } = useWindowDimensions();
+  if (height < MIN_TWO_ROW_WINDOW_HEIGHT) {
+    return (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollingRow}
+        contentContainerStyle={[styles.row, styles.scrollingContent]}
+      >
+        {JATI_ROWS.flat().map((units) => (
+          <JatiButton key={units} units={units} {...buttonProps} style={styles.scrollingButton} />
+        ))}
+      </ScrollView>
+    );
+  }
+  return JATI_ROWS.map((row, rowIndex) => (
+    <View key={rowIndex} style={styles.row}>
+      {row.map((units) => (
+        <JatiButton key={units} units={units} {...buttonProps} />
+      ))}
+    </View>
+  ));
 }
 
 function TextButton({ title, label = title, color, style, ...controlProps }) {
@@ -77,13 +104,7 @@ export const Palette = memo(function Palette({ onOpenSheet }) {
 
   return (
     <View style={styles.palette}>
-      {JATI_ROWS.map((row, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {row.map((units) => (
-            <JatiButton key={units} units={units} isDisabled={isFull} onAppend={appendTile} />
-          ))}
-        </View>
-      ))}
+      <JatiRows isDisabled={isFull} onAppend={appendTile} />
       <View style={styles.row}>
         {REST_UNITS.map((units) => (
           <TextButton
@@ -121,6 +142,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: spacing.xs,
   },
+  scrollingRow: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  scrollingContent: { paddingHorizontal: spacing.lg },
+  scrollingButton: { paddingHorizontal: spacing.md },
   text: { flexShrink: 1 },
   restButton: {
     borderStyle: 'dashed',

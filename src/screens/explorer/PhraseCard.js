@@ -19,7 +19,7 @@ import { PhraseHeading } from './PhraseHeading';
 import { Timeline } from './timeline/Timeline';
 import { usePhrasePlayhead } from './usePhrasePlayhead';
 
-const MIN_CARD_HEIGHT = 250;
+const MIN_CARD_HEIGHT = 242;
 const MIN_TIMELINE_HEIGHT = 56;
 // The hand shares the card with the timeline, so it has its full size only in a window this tall.
 const FULL_HAND_WINDOW_HEIGHT = 1300;

@@ -24,8 +24,8 @@ const TOKEN_PATTERNS = Object.entries({
 });
 
 const HYPHEN_VARIANT = /[\u2010-\u2013\u2212]/g;
-// Tamil writes "gi" and "ki" alike. Before "na" it is the "gi" of "ta di gi na tom".
-const TAMIL_GI = /கி(?=[\s,.;-]*[ணன])/g;
+// Tamil writes "gi" and "ki" alike. It is "gi" with the numeral 3, and before the "na" of a cadence.
+const TAMIL_GI = /கி(?:[³₃]|(?=[\s,.;-]*[ணன]))/g;
 
 function readToken(line, index) {
   const [type, pattern] = TOKEN_PATTERNS.find(([, candidate]) => {

@@ -29,6 +29,8 @@ const VOWEL_SIGN_GROUPS = {
 };
 
 const AKSHARA = /([\u0915-\u0939])\u093c?([\u093e-\u094d])?/g;
+// Tamil Carnatic notation marks voicing and aspiration with a small numeral.
+const CONSONANT_NUMERAL = /[¹²³⁴₁₂₃₄]/g;
 const NASAL_SIGN = /[\u0901\u0902]/g;
 // Hindi writes closed syllables such as तोम and धिन without a virama.
 const HINDI_CLOSED_SYLLABLE = /(.म|^[तदध]िन)$/;
@@ -45,6 +47,7 @@ function convertToDevanagari(character) {
 export function transliterateWord(word) {
   return word
     .normalize('NFC')
+    .replace(CONSONANT_NUMERAL, '')
     .replace(HINDI_CLOSED_SYLLABLE, `$1${VOWEL_SIGN_GROUPS['']}`)
     .replace(INDIC_LETTER, convertToDevanagari)
     .replace(AKSHARA, (akshara, consonant, vowelSign) => {

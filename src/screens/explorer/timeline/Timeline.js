@@ -25,7 +25,7 @@ export const Timeline = memo(function Timeline({ phrase, audibleTileKey, onTileP
   const dispatch = useDispatch();
   const tiles = phrase.items;
   const { frames, contentRef, registerTileView, measureFrames } = useTileFrames(tiles);
-  const scroll = useTimelineScroll({ tiles, frames, audibleTileKey });
+  const scroll = useTimelineScroll({ frames, audibleTileKey });
   const {
     gesture: dragGesture,
     drag,

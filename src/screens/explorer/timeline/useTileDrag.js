@@ -60,12 +60,10 @@ export function useTileDrag({ frames, scroll, onMove }) {
   const gesture = Gesture.Pan()
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MS)
-    .onBegin(() => {
-      isTouched.value = true;
-    })
     .onStart(({ x, y, absoluteY }) => {
       const frame = findFrameAt(frames.value, { x, y });
       if (!frame) return;
+      isTouched.value = true;
       touch.value = { x, viewportY: y - offset.value };
       origin.value = { ...touch.value, frame, y, absoluteY };
       updateDrag();
@@ -77,9 +75,8 @@ export function useTileDrag({ frames, scroll, onMove }) {
       updateDrag();
     })
     .onFinalize((event, isCompleted) => {
-      if (origin.value && isCompleted) {
-        scheduleOnRN(onMove, origin.value.frame.tileKey, drag.value.targetIndex);
-      }
+      if (!origin.value) return;
+      if (isCompleted) scheduleOnRN(onMove, origin.value.frame.tileKey, drag.value.targetIndex);
       isTouched.value = false;
       origin.value = null;
       scheduleOnRN(setDraggedTileKey, null);

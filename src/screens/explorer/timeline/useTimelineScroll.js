@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import {
   scrollTo,
   useAnimatedReaction,
@@ -9,31 +8,31 @@ import {
 } from 'react-native-reanimated';
 
 /**
- * Scrolls the timeline to an appended tile, to the top of a new phrase, and after the audible tile
- * unless `isTouched`. Returns `scrollRef` and the shared values `offset`, `viewportHeight` and `isTouched`.
+ * Scrolls the timeline to an appended tile, to the top of a new phrase, and to the audible tile
+ * unless `isTouched`. Returns `scrollRef` and the shared values `offset`, `viewportHeight` and
+ * `isTouched`.
  */
-export function useTimelineScroll({ tiles, frames, audibleTileKey }) {
+export function useTimelineScroll({ frames, audibleTileKey }) {
   const scrollRef = useAnimatedRef();
   const offset = useScrollOffset(scrollRef);
   const viewportHeight = useSharedValue(0);
   const isTouched = useSharedValue(false);
-  const previousTilesRef = useRef(tiles);
   const isAnimated = !useReducedMotion();
 
-  useEffect(() => {
-    const previousTiles = previousTilesRef.current;
-    previousTilesRef.current = tiles;
-    const isAppended =
-      tiles.length > previousTiles.length &&
-      previousTiles.every((tile, index) => tile === tiles[index]);
-    const isReplaced = !tiles.some((tile) => previousTiles.includes(tile));
-    // The scroll view has its new content size on the next frame.
-    const requestId = requestAnimationFrame(() => {
-      if (isAppended) scrollRef.current.scrollToEnd({ animated: isAnimated });
-      if (isReplaced) scrollRef.current.scrollTo({ y: 0, animated: false });
-    });
-    return () => cancelAnimationFrame(requestId);
-  }, [isAnimated, scrollRef, tiles]);
+  useAnimatedReaction(
+    () => frames.value.map((frame) => frame.tileKey),
+    (keys, previousKeys) => {
+      if (!previousKeys?.length) return;
+      const isAppended =
+        keys.length > previousKeys.length &&
+        previousKeys.every((key, index) => key === keys[index]);
+      const isReplaced = !keys.some((key) => previousKeys.includes(key));
+      const lastRowY = frames.value[keys.length - 1].y;
+      // The scroll view has its new content size on the next frame.
+      if (isAppended) requestAnimationFrame(() => scrollTo(scrollRef, 0, lastRowY, isAnimated));
+      if (isReplaced) scrollTo(scrollRef, 0, 0, false);
+    },
+  );
 
   useAnimatedReaction(
     () => audibleTileKey.value,
