@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   // It has no button, so touches reach the controls under it.
   plainToast: { paddingRight: spacing.lg, pointerEvents: 'none' },
   hiddenToast: { display: 'none' },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flex: 1, minWidth: 0, paddingVertical: 14 },
   countdown: {
     position: 'absolute',
     bottom: 0,

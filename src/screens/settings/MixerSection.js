@@ -35,5 +35,5 @@ export function MixerSection() {
 }
 
 const styles = StyleSheet.create({
-  volumes: { paddingVertical: spacing.xs },
+  volumes: { gap: spacing.xs, paddingTop: 14 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -12,9 +12,6 @@ import { selectPlaybackConfig } from '../../store/playbackSources';
 import { useSetting } from './useSetting';
 
 const LAYER_ICONS = { click: 'pulse', voice: 'chatbubble-ellipses', tabla: 'disc', drone: 'radio' };
-// Fixed column widths, at the default text size, that align the four sliders.
-const TITLE_WIDTH = 60;
-const VALUE_WIDTH = 42;
 
 /** True while another screen plays without `layer`, so that its slider has no audible effect. */
 function selectIsLayerUnused(state, layer) {
@@ -26,7 +23,6 @@ function selectIsLayerUnused(state, layer) {
 
 export function VolumeRow({ layer }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const [volume, changeVolume] = useSetting(VOLUME_FIELDS[layer], layer);
   const isUnused = useSelector((state) => selectIsLayerUnused(state, layer));
   const title = t(`settings.layers.${layer}`);
@@ -34,45 +30,42 @@ export function VolumeRow({ layer }) {
   const iconColor = volume === 0 || isUnused ? colors.captionText : colors.actionFill;
 
   return (
-    <View style={styles.row}>
-      <Icon name={LAYER_ICONS[layer]} color={iconColor} />
-      <View style={{ width: TITLE_WIDTH * fontScale }}>
+    <View>
+      <View style={styles.heading}>
+        <Icon name={LAYER_ICONS[layer]} color={iconColor} />
         <AppText variant="value">{title}</AppText>
         {isUnused && (
-          <AppText variant="diagram" color={colors.captionText} maxFontSizeMultiplier={2}>
+          <AppText variant="secondary" color={colors.captionText}>
             {t('settings.unused')}
           </AppText>
         )}
-      </View>
-      <View style={[styles.control, { minWidth: 3 * VALUE_WIDTH * fontScale }]}>
-        <Slider
-          label={t('settings.volume', { layer: title })}
-          value={volume}
-          valueText={valueText}
-          min={0}
-          max={MAX_VOLUME}
-          accessibilityStep={5}
-          onChange={changeVolume}
-          style={styles.slider}
-        />
         <AppText
           aria-hidden
-          variant="secondary"
+          variant="control"
           color={colors.bodyText}
-          align="right"
           isTabular
-          style={{ width: VALUE_WIDTH * fontScale }}
+          style={styles.value}
         >
           {valueText}
         </AppText>
       </View>
+      <Slider
+        label={t('settings.volume', { layer: title })}
+        value={volume}
+        valueText={valueText}
+        min={0}
+        max={MAX_VOLUME}
+        accessibilityStep={5}
+        onChange={changeVolume}
+        style={styles.slider}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // With large text the slider wraps onto its own line.
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  control: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  slider: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  value: { marginLeft: 'auto' },
+  // The target overlaps the heading, so that the track is nearer its own title than the next.
+  slider: { marginTop: -spacing.xs },
 });
