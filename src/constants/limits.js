@@ -7,3 +7,4 @@ export const MAX_TILE_COUNT = 64;
 export const MAX_TILE_UNITS = 32;
 export const MAX_PHRASE_TEXT_LENGTH = 10_000;
 export const UNDO_TIMEOUT_MS = 5000;
+export const LONG_PRESS_MS = 300;
