@@ -54,7 +54,7 @@ module.exports = [
   { ignores: APP_FILES, languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
-    files: ['dev/**', 'test/e2e/**', 'benchmarks/**'],
+    files: ['dev/**', 'test/{e2e,screenStates}/**', 'benchmarks/**'],
     languageOptions: { globals: { ...globals.browser, ...globals.audioWorklet } },
   },
 ];
