@@ -1,4 +1,6 @@
+import { LONG_PRESS_MS } from '../../src/constants/limits';
 import { getButton, launchApp, openTab, waitForSheetToClose } from './app';
+import { disableTimeouts } from './disableTimeouts';
 import { disableToastTimeout } from './toasts';
 
 export async function launchExplorer(page) {
@@ -58,15 +60,14 @@ const MOVE_STEP_COUNT = 6;
 const FLING_TIMEOUT_MS = 150;
 
 /** Puts a finger on the centre of `locator`. Returns its `start` point, `moveTo(point)` and `lift()`. */
-export async function pressFinger(page, locator) {
+async function pressFinger(page, locator) {
   // Waits until the element is in view and still.
   await locator.tap({ trial: true });
   const start = await getCenter(locator);
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  // Not awaited before the first move, so that a slow machine cannot turn a swipe into a long press.
-  const touchStart = sendTouch('touchStart', [start]);
+  await sendTouch('touchStart', [start]);
   let position = start;
 
   async function moveTo(target) {
@@ -77,7 +78,7 @@ export async function pressFinger(page, locator) {
       return sendTouch('touchMove', [{ x, y }]);
     });
     position = target;
-    await Promise.all([touchStart, ...moves]);
+    await Promise.all(moves);
   }
 
   async function lift() {
@@ -94,8 +95,16 @@ export async function liftTile(page, index) {
   return finger;
 }
 
-export async function swipeTile(page, index, distance = 70) {
+/** Moves a finger by `{ x, y }` from the tile at `index`, and returns it still down. */
+export async function startSwipe(page, index, { x = 0, y = 0 }) {
+  // Without its timer, a slow machine cannot turn the swipe into a long press.
+  await page.evaluate(disableTimeouts, LONG_PRESS_MS);
   const finger = await pressFinger(page, getTiles(page).nth(index));
-  await finger.moveTo({ x: finger.start.x - distance, y: finger.start.y });
+  await finger.moveTo({ x: finger.start.x + x, y: finger.start.y + y });
+  return finger;
+}
+
+export async function swipeTile(page, index) {
+  const finger = await startSwipe(page, index, { x: -70 });
   await finger.lift();
 }

@@ -6,8 +6,8 @@ import {
   importPhraseText,
   launchExplorer,
   liftTile,
-  pressFinger,
   readTileUnits,
+  startSwipe,
   swipeTile,
 } from './explorer';
 import { expect, test } from './fixtures';
@@ -39,8 +39,7 @@ test('Undo restores a swiped tile to its position', async ({ page }) => {
 
 test('a short swipe keeps the tile', async ({ page }) => {
   await appendTiles(page, [3, 4, 5]);
-  const finger = await pressFinger(page, getTiles(page).nth(1));
-  await finger.moveTo({ x: finger.start.x - 25, y: finger.start.y });
+  const finger = await startSwipe(page, 1, { x: -25 });
   await expect(getTiles(page).nth(1)).toBeDisabled();
 
   await finger.lift();
@@ -74,8 +73,7 @@ test('a drag scrolls tile 64 to the position of tile 1', async ({ page }) => {
 test('a vertical swipe scrolls the timeline', async ({ page }) => {
   await importPhraseText(page, '5 x30');
 
-  const finger = await pressFinger(page, getTiles(page).nth(7));
-  await finger.moveTo({ x: finger.start.x, y: finger.start.y - 120 });
+  const finger = await startSwipe(page, 7, { y: -120 });
   await finger.lift();
 
   await expect(getTiles(page).first()).not.toBeInViewport();

@@ -9,6 +9,10 @@ import { tileSchema } from './tiles';
 /** The `repeatCount` of each ending. */
 export const REPEAT_COUNTS = { loop: null, once: 1, thrice: 3 };
 
+// Exceeds every cycle: the engine allows 64 beats of 18 pulses.
+const MAX_OFFSET_PULSES = 64 * 18;
+const offsetSchema = z.int().min(0).max(MAX_OFFSET_PULSES).default(0);
+
 export const phraseSchema = engineConfigSchema
   .pick({
     talaId: true,
@@ -26,9 +30,9 @@ export const phraseSchema = engineConfigSchema
     droneOn: z.boolean().default(false),
     isPhraseDoubled: z.boolean().default(true),
     // Pulses from samam to the start, in the phrase's own nadai.
-    startOffsetPulses: z.int().min(0).default(0),
+    startOffsetPulses: offsetSchema,
     // Pulses from samam to the landing target, in the closing nadai.
-    eduppuPulses: z.int().min(0).default(0),
+    eduppuPulses: offsetSchema,
     repeatCount: z.literal(Object.values(REPEAT_COUNTS)).default(null),
     hasCountIn: z.boolean().default(false),
   });

@@ -98,6 +98,7 @@ test.each([
   ['555', '“555” is not a jati. Use a number from 1 to 9.'],
   ['(33)', 'the rest “(33)” must be 1 to 32 units long.'],
   ['(ta ka)', 'Samam cannot read “(ta”.'],
+  ['[ta ka]', 'Samam cannot read “[ta”.'],
   ['@6 5', '“@6” is not a nadai. Use one of 1, 2, 3, 4, 5, 7, 9.'],
   ['5 | @4', '“@4” needs a tile after it.'],
   ['x3', '“x3” needs a tile before it'],

@@ -8,15 +8,15 @@ const SPELLINGS = {
   ta: `ta ${DENTAL_TA} da tat tad tak dat tra`,
   ka: 'ka ga ku ke kat kuk',
   ki: 'ki kit kiṭ kri kre',
-  ṭa: 'ṭa ṭe ṭu te de du ra re ru',
-  di: 'di ti ṭi ri din dim ding dit did dik tin tim ting tit tik dri tri',
+  ṭa: 'ṭa ṭe ṭu te du ra re ru',
+  di: 'di de ti ṭi ri din dim ding dit did dik tin tim ting tit tik dri tri',
   mi: 'mi mit',
   ju: 'ju jo ja je jun jon',
   nu: 'nu no',
   gi: 'gi gin ge gu ngi ngu',
   na: 'na ne nam nan nang num nom la lan lam lang',
   tom: 'tom dom ton tong don dong to tum tun tu dum kum gum',
-  tam: 'tam ṭam dam tan tang dan dang jam jan jem jum',
+  tam: 'tam ṭam dam tan tang dan dang jam jan jem jum cam',
 };
 
 const syllablesBySpelling = new Map(

@@ -5,6 +5,7 @@ export const GAP_PULSES = { ',': 1, '.': 1, _: 1, ';': 2, '—': 2, '…': 3, '-
 const GAP_MARKS = Object.keys(GAP_PULSES).join('');
 const SEPARATORS = '|¦‖/+।॥';
 const SPACES = '\\s"“”\'‘’`';
+const WORD_CHARACTER = `[^\\d()[\\]{}@×*${SPACES}${SEPARATORS}${GAP_MARKS}]`;
 
 /** In order of precedence. A pattern's capture group, if any, is the token's `number`. */
 const TOKEN_PATTERNS = Object.entries({
@@ -16,10 +17,7 @@ const TOKEN_PATTERNS = Object.entries({
   repeat: /[x×*]\s*(\d+)/iy,
   // A hyphen between two numbers or two words only joins them.
   jati: /(\d+)(?:-(?=\d))?/y,
-  word: new RegExp(
-    `[^\\d()@×*${SPACES}${SEPARATORS}${GAP_MARKS}]+(?:-(?=[^\\d(@${SPACES}${SEPARATORS}${GAP_MARKS}]))?`,
-    'y',
-  ),
+  word: new RegExp(`${WORD_CHARACTER}+(?:-(?=${WORD_CHARACTER}))?`, 'y'),
   unknown: /\S+/y,
 });
 

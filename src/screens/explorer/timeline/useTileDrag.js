@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { scrollTo, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { LONG_PRESS_MS } from '../../../constants/limits';
 import { clampNumber } from '../../../lib/numbers';
 import { findFrameAt, findNearestFrameIndex } from '../../../lib/phrase/tileFrames';
 
-const LONG_PRESS_MS = 300;
 // Autoscroll starts this far inside the viewport, and speeds up with the distance past that line.
 const EDGE_SIZE = 22;
 const SCROLL_SPEED_PER_POINT = 16;
@@ -34,7 +34,7 @@ export function useTileDrag({ frames, scroll, onMove }) {
     // The tile stops at the viewport's edge, so it is never dropped out of sight.
     const y = clampToViewport(viewportY) + offset.value;
     drag.value = {
-      x: origin.value.frame.x + x - origin.value.x,
+      x: Math.max(0, origin.value.frame.x + x - origin.value.x),
       y: origin.value.frame.y + y - origin.value.y,
       sourceIndex: findNearestFrameIndex(frames.value, origin.value),
       targetIndex: findNearestFrameIndex(frames.value, { x, y }),
