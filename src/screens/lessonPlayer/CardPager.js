@@ -46,6 +46,7 @@ export function CardPager({ lesson, timeline, isDone }) {
       <ScrollView
         ref={scrollView}
         testID="lesson-cards"
+        tabIndex={0}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

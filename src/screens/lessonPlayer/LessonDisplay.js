@@ -26,8 +26,8 @@ function LessonRecitation({ timeline, isCadence, playhead }) {
     isRecitationDense(timeline.pulsesPerBeat, selectLessonTempo(state)),
   );
   // A cadence has several groups, and Recitation can follow the playhead through only one.
-  if (isCadence && !isMotionReduced) return <CurrentSyllable playhead={playhead} />;
-  const { syllables } = timeline.blocks[timeline.groupRoles.indexOf('statement')];
+  if (isCadence) return isMotionReduced ? null : <CurrentSyllable playhead={playhead} />;
+  const { syllables } = timeline.blocks[0];
   return <Recitation syllables={syllables} isDense={isDense} playhead={playhead} />;
 }
 

@@ -6,9 +6,9 @@ import { formatSyllable } from '../../../lib/labels';
 import { BLOCK_INSET, BLOCK_RADIUS, LANE_HEIGHT, ROLE_COLORS } from './laneStyles';
 
 const TEXT_SIZES = [
-  { minPulseWidth: 36, variant: 'value' },
-  { minPulseWidth: 28, variant: 'control' },
-  { minPulseWidth: 0, variant: 'diagram' },
+  { minLetterWidth: 18, variant: 'value' },
+  { minLetterWidth: 12, variant: 'control' },
+  { minLetterWidth: 0, variant: 'diagram' },
 ];
 
 /** One group of `syllables`, each `pulseWidth` wide, in the colour of `groupRole`. */
@@ -22,12 +22,14 @@ export function PhraseBlock({
 }) {
   const { t } = useTranslation();
   const color = ROLE_COLORS[groupRole];
-  const { variant } = TEXT_SIZES.find(({ minPulseWidth }) => pulseWidth >= minPulseWidth);
+  const texts = syllables.map((syllable) => formatSyllable(t, syllable));
+  const letterWidth = pulseWidth / Math.max(...texts.map((text) => text.length));
+  const { variant } = TEXT_SIZES.find(({ minLetterWidth }) => letterWidth >= minLetterWidth);
   return (
     <View style={[styles.block, { width: syllables.length * pulseWidth }, style]}>
       <View style={[styles.fill, { backgroundColor: applyOpacity(color, isAudible ? 1 : 0.15) }]} />
       {groupRole !== 'silence' &&
-        syllables.map((syllable, index) => (
+        texts.map((text, index) => (
           <AppText
             key={index}
             variant={variant}
@@ -38,7 +40,7 @@ export function PhraseBlock({
             // Twice as wide as its pulse, so that a long syllable overhangs and never wraps.
             style={[styles.syllable, { left: (index - 0.5) * pulseWidth, width: 2 * pulseWidth }]}
           >
-            {formatSyllable(t, syllable)}
+            {text}
           </AppText>
         ))}
     </View>

@@ -10,6 +10,7 @@ import { listIntegers } from '../../../lib/numbers';
 import { Figure, FigureCaption } from './Figure';
 
 const MAX_COLUMN_WIDTH = 76;
+const MIN_ONE_LINE_CAPTION_WIDTH = 50;
 const MAX_HAND_HEIGHT = 58;
 const DISC_SIZE = 28;
 const LOOP_CLEARANCE = 12;
@@ -52,7 +53,12 @@ function BeatDisc({ beatIndex, caption, color, isFilled, width }) {
           {beatIndex + 1}
         </AppText>
       </View>
-      <FigureCaption color={color} numberOfLines={1} style={styles.discCaption}>
+      <FigureCaption
+        color={color}
+        weight={isFilled ? 'bold' : 'regular'}
+        numberOfLines={1}
+        style={styles.discCaption}
+      >
         {caption}
       </FigureCaption>
     </View>
@@ -80,7 +86,9 @@ export function HandsPicture({ timeline: { gestures }, startBeat, beatCount, wid
   const { t } = useTranslation();
   const beatIndexes = listIntegers(startBeat, startBeat + beatCount);
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, width / beatCount);
-  const formatCaption = (index) => `${index + 1} ${t(`music.gestures.${gestures[index]}`)}`;
+  const separator = columnWidth < MIN_ONE_LINE_CAPTION_WIDTH ? '\n' : ' ';
+  const formatCaption = (index) =>
+    [index + 1, t(`music.gestures.${gestures[index]}`)].join(separator);
   return (
     <Figure label={formatBeatCaptions(beatIndexes.map(formatCaption))} style={styles.hands}>
       {beatIndexes.map((beatIndex) => (
