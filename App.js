@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
@@ -34,21 +33,27 @@ function AppContent() {
   );
 }
 
-/** `services` is `{ audioEngine, storage, haptics, keepAwake, share, backHandler }`. */
-export default function App({ services }) {
-  const [store] = useState(() => createAppStore(services));
-  return (
-    <ServicesContext value={services}>
-      <StoreProvider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <LanguageProvider>
-              <StatusBar style="light" />
-              <AppContent />
-            </LanguageProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </StoreProvider>
-    </ServicesContext>
-  );
+/**
+ * Returns the root component for `services`: `{ audioEngine, storage, haptics, keepAwake, share,
+ * backHandler }`. The store outlives the component, because Android can mount it again in a new
+ * Activity while the sound plays on.
+ */
+export function createApp(services) {
+  const store = createAppStore(services);
+  return function App() {
+    return (
+      <ServicesContext value={services}>
+        <StoreProvider store={store}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <LanguageProvider>
+                <StatusBar style="light" />
+                <AppContent />
+              </LanguageProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </StoreProvider>
+      </ServicesContext>
+    );
+  };
 }

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import * as Haptics from 'expo-haptics';
 import * as KeepAwake from 'expo-keep-awake';
 import { BackHandler, Share } from 'react-native';
-import App from './App';
+import { createApp } from './App';
 import { audioEngine } from './modules/tala-engine';
 
 const services = {
@@ -15,8 +15,4 @@ const services = {
   backHandler: BackHandler,
 };
 
-function PhoneApp() {
-  return <App services={services} />;
-}
-
-registerRootComponent(PhoneApp);
+registerRootComponent(createApp(services));

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { StyleSheet, View } from 'react-native';
-import App from '../App';
+import { createApp } from '../App';
 import { colors } from '../src/constants/theme';
 import { createBrowserServices } from './createBrowserServices';
 import { emulateScrollLock } from './emulateScrollLock';
@@ -17,7 +17,7 @@ async function startPreview() {
   const isClockManual = new URLSearchParams(location.search).has('manualClock');
   const { audioEngine, device } = await createBrowserAudioEngine({ isClockManual });
   const browser = createBrowserServices();
-  const services = { audioEngine, storage: AsyncStorage, ...browser.services };
+  const App = createApp({ audioEngine, storage: AsyncStorage, ...browser.services });
 
   // The console and the end-to-end tests control and inspect the stand-ins through this global.
   window.preview = { audioEngine, device, log: browser.log };
@@ -26,7 +26,7 @@ async function startPreview() {
   registerRootComponent(() => (
     <View style={styles.page}>
       <View style={styles.phone}>
-        <App services={services} />
+        <App />
       </View>
     </View>
   ));

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -131,11 +131,18 @@ function SheetPanel({ isVisible, title, footer, onClose, onMountChange, children
 export function BottomSheet({ isVisible, ...panelProps }) {
   // Stays true until the closing animation ends.
   const [isMounted, setIsMounted] = useState(isVisible);
+  // The portal host renders its nodes as an array, where an unkeyed sheet would remount when another closes.
+  const portalKey = useId();
   if (isVisible && !isMounted) setIsMounted(true);
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetPanel isVisible={isVisible} onMountChange={setIsMounted} {...panelProps} />
+      <SheetPanel
+        key={portalKey}
+        isVisible={isVisible}
+        onMountChange={setIsMounted}
+        {...panelProps}
+      />
     </Portal>
   );
 }
@@ -166,7 +173,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });

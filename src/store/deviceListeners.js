@@ -12,7 +12,8 @@ const selectIsHapticActive = (state) => selectIsPlaying(state) && state.settings
 
 function acquireKeepAwake({ extra: { keepAwake } }) {
   keepAwake.activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-  return () => keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
+  // Android rejects the release once the Activity is destroyed, and its lock with it.
+  return () => Promise.allSettled([keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG)]);
 }
 
 function isJustAfterSamam(playhead) {

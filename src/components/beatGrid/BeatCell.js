@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
-import { getGestureColor } from '../../lib/gestureColor';
 import { formatSyllable } from '../../lib/labels';
-import { AppText } from '../AppText';
+import { BeatHeading } from './BeatHeading';
 import { PulseSyllable } from './PulseSyllable';
 import { CELL_HEIGHT, CELL_PADDING, getPulseMetrics, PULSE_HEIGHT } from './gridMetrics';
+
+// A narrower cell needs its whole width for the longest gesture name.
+const MIN_PADDED_WIDTH = 76;
 
 /** One beat: its number, its gesture, and its `pulses` as syllables or ticks. */
 export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
@@ -35,25 +37,11 @@ export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
 
   return (
     <View testID="beat" style={[styles.cell, { width, left: position.left, top: position.top }]}>
-      <View style={styles.heading}>
-        <AppText
-          variant="control"
-          weight="heavy"
-          maxFontSizeMultiplier={1}
-          color={beatIndex === 0 ? colors.actionFill : colors.titleText}
-        >
-          {beatIndex + 1}
-        </AppText>
-        <AppText
-          variant="diagram"
-          weight="bold"
-          numberOfLines={1}
-          color={getGestureColor(gesture)}
-          style={styles.gesture}
-        >
-          {t(`music.gestures.${gesture}`)}
-        </AppText>
-      </View>
+      <BeatHeading
+        beatIndex={beatIndex}
+        gesture={gesture}
+        style={[styles.heading, width >= MIN_PADDED_WIDTH && styles.paddedHeading]}
+      />
       <View style={styles.pulses}>{pulses.map(hasSyllables ? renderSyllable : renderTick)}</View>
     </View>
   );
@@ -68,13 +56,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.controlBackground,
   },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs,
-  },
-  gesture: { flexShrink: 1 },
+  heading: { justifyContent: 'space-between', paddingHorizontal: 1 },
+  paddedHeading: { paddingHorizontal: spacing.xs },
   pulses: {
     height: PULSE_HEIGHT,
     flexDirection: 'row',
