@@ -33,6 +33,19 @@ function createMarkerPath(targetX) {
   return `M${x - wing} 0h${2 * wing + BAR_GAP}l${-wing} ${wing}V${STRIP_HEIGHT}H${x}V${wing}z`;
 }
 
+const BeatLabel = memo(function BeatLabel({ x, beatNumber }) {
+  return (
+    <AppText
+      variant="diagram"
+      weight={beatNumber === 1 ? 'bold' : 'regular'}
+      color={beatNumber === 1 ? colors.titleText : colors.captionText}
+      style={[styles.label, { left: x }]}
+    >
+      {beatNumber}
+    </AppText>
+  );
+});
+
 function StripCursor({ cursorBeats, layout: { beatWidth, totalBeats } }) {
   const cursorStyle = useAnimatedStyle(() => ({
     opacity: cursorBeats.value === null ? 0 : 1,
@@ -67,15 +80,7 @@ export const CycleStrip = memo(function CycleStrip({ phrase, cursorBeats, hasLab
           </Svg>
           {hasLabels &&
             layout.labels.map(({ x, beatNumber }, index) => (
-              <AppText
-                key={index}
-                variant="diagram"
-                weight={beatNumber === 1 ? 'bold' : 'regular'}
-                color={beatNumber === 1 ? colors.titleText : colors.captionText}
-                style={[styles.label, { left: x }]}
-              >
-                {beatNumber}
-              </AppText>
+              <BeatLabel key={index} x={x} beatNumber={beatNumber} />
             ))}
           {cursorBeats && <StripCursor cursorBeats={cursorBeats} layout={layout} />}
         </>

@@ -47,6 +47,7 @@ export function foldSpelling(word) {
 
 /** Splits `word` into folded spellings, one per syllable. Returns null if any part is unknown. */
 export function splitWord(word) {
+  if (syllablesBySpelling.has(word)) return [word];
   const foldedWord = foldSpelling(transliterateWord(word));
   const spellings = foldedWord.match(SPELLING_PATTERN);
   return spellings?.join('') === foldedWord ? spellings : null;

@@ -24,7 +24,8 @@ export const Timeline = memo(function Timeline({ phrase, audibleTileKey, onTileP
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const tiles = phrase.items;
-  const { frames, contentRef, registerTileView, measureFrames } = useTileFrames(tiles);
+  const tileWaits = listTileWaits(phrase);
+  const { frames, containerProps, registerTileView } = useTileFrames(tiles, tileWaits);
   const scroll = useTimelineScroll({ frames, audibleTileKey });
   const {
     gesture: dragGesture,
@@ -37,7 +38,6 @@ export const Timeline = memo(function Timeline({ phrase, audibleTileKey, onTileP
     swipedTileKey,
   } = useTileSwipe({ frames, onDelete: (key) => dispatch(deleteTile(key)) });
 
-  const tileWaits = listTileWaits(phrase);
   const draggedTile = tiles.find((tile) => tile.key === draggedTileKey);
   const isFull = !hasRoomForTiles(phrase, 1);
 
@@ -55,7 +55,12 @@ export const Timeline = memo(function Timeline({ phrase, audibleTileKey, onTileP
       style={StyleSheet.absoluteFill}
     >
       <GestureDetector gesture={Gesture.Race(dragGesture, swipeGesture)} touchAction="pan-y">
-        <View ref={contentRef} collapsable={false} onLayout={measureFrames} style={styles.tiles}>
+        <View
+          {...containerProps}
+          collapsable={false}
+
+          style={styles.tiles}
+        >
           {tiles.map((tile, index) => (
             <TimelineTile
               key={tile.key}
