@@ -3,9 +3,7 @@ import { namedRecordSchema } from '../lib/namedRecords';
 import { trainerOptionsSchema } from '../lib/trainer/trainerOptions';
 import { i18n } from '../locales/i18n';
 import { createRecordLibrary } from './createRecordLibrary';
-import { practiceLoaded } from './practiceSlice';
-import { toastShown } from './toastsSlice';
-import { trainerLoaded } from './trainerSlice';
+import { replacePracticeSetup } from './replacePracticeSetup';
 
 export const presetLibrary = createRecordLibrary({
   name: 'presets',
@@ -22,14 +20,6 @@ export const savePreset = (id, name) => (dispatch, getState) => {
 };
 
 /** Replaces the Practice setup with `preset`. Undo restores the previous setup. */
-export const loadPreset = (preset) => (dispatch, getState) => {
-  const { practice, trainer } = getState();
-  dispatch(practiceLoaded(preset.config));
-  dispatch(trainerLoaded(preset.trainer));
-  dispatch(
-    toastShown({
-      message: i18n.t('presets.loaded', { name: preset.name }),
-      undoActions: [practiceLoaded(practice), trainerLoaded(trainer)],
-    }),
-  );
-};
+export function loadPreset(preset) {
+  return replacePracticeSetup(preset, i18n.t('presets.loaded', { name: preset.name }));
+}

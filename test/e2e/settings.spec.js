@@ -1,3 +1,4 @@
+import { handHeights } from '../../src/constants/theme';
 import { DEFAULT_SETTINGS } from '../../src/lib/settings';
 import { getButton, launchApp, openTab, readHits, selectOption, startPlayback } from './app';
 import { expect, test } from './fixtures';
@@ -108,7 +109,10 @@ test('the sample hand takes the chosen size', async ({ page }) => {
 
   await selectOption(page, 'Small');
 
-  await expect(page.getByTestId('hand-sample').getByTestId('hand')).toHaveCSS('height', '104px');
+  await expect(page.getByTestId('hand-sample').getByTestId('hand')).toHaveCSS(
+    'height',
+    `${handHeights.s}px`,
+  );
 });
 
 test('the language picker shows each language in its own bundled font', async ({ page }) => {
