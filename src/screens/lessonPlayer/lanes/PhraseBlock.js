@@ -10,6 +10,13 @@ const TEXT_SIZES = [
   { minLetterWidth: 12, variant: 'control' },
   { minLetterWidth: 0, variant: 'diagram' },
 ];
+const SMALLEST_LETTER_WIDTH = 8;
+
+/** The frame is two pulses wide, so that `text` never wraps. Text wider than its pulse is condensed. */
+function getSyllableFrame(text, index, pulseWidth) {
+  const scaleX = Math.min(1, pulseWidth / (text.length * SMALLEST_LETTER_WIDTH));
+  return { left: (index - 0.5) * pulseWidth, width: 2 * pulseWidth, transform: [{ scaleX }] };
+}
 
 /** One group of `syllables`, each `pulseWidth` wide, in the colour of `groupRole`. */
 export function PhraseBlock({
@@ -37,8 +44,7 @@ export function PhraseBlock({
             color={isAudible ? colors.actionText : color}
             align="center"
             maxFontSizeMultiplier={1}
-            // Twice as wide as its pulse, so that a long syllable overhangs and never wraps.
-            style={[styles.syllable, { left: (index - 0.5) * pulseWidth, width: 2 * pulseWidth }]}
+            style={[styles.syllable, getSyllableFrame(text, index, pulseWidth)]}
           >
             {text}
           </AppText>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Hand } from '../../../components/hand/Hand';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { getGestureColor } from '../../../lib/gestureColor';
 import { formatSyllable } from '../../../lib/labels';
 import { listMeetingBeats } from '../../../lib/lessons/timeline';
 import { listIntegers } from '../../../lib/numbers';
 import { Figure, FigureCaption } from './Figure';
+import { StillHand } from './StillHand';
 
 const MAX_COLUMN_WIDTH = 76;
 const MIN_ONE_LINE_CAPTION_WIDTH = 50;
@@ -93,8 +93,8 @@ export function HandsPicture({ timeline: { gestures }, startBeat, beatCount, wid
     <Figure label={formatBeatCaptions(beatIndexes.map(formatCaption))} style={styles.hands}>
       {beatIndexes.map((beatIndex) => (
         <View key={beatIndex} style={[styles.column, { width: columnWidth }]}>
-          <Hand
-            gestures={[gestures[beatIndex]]}
+          <StillHand
+            gesture={gestures[beatIndex]}
             height={Math.min(MAX_HAND_HEIGHT, 1.25 * columnWidth)}
           />
           <FigureCaption color={getGestureColor(gestures[beatIndex])}>
