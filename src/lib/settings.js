@@ -66,8 +66,12 @@ export function findDeviceLanguage(locales) {
   return languageCodes.find((code) => LANGUAGES.includes(code)) ?? 'en';
 }
 
-/** Returns `ta` if `text` has Tamil letters, `hi` if it has Devanagari, and otherwise null. */
+/**
+ * Returns `ta` if `text` has Tamil letters, `hi` if it has Devanagari, `en` if it has
+ * transliteration letters such as "ṭ", and otherwise null.
+ */
 export function findScriptLanguage(text) {
   if (/[\u0B80-\u0BFF]/.test(text)) return 'ta';
-  return /[\u0900-\u097F]/.test(text) ? 'hi' : null;
+  if (/[\u0900-\u097F]/.test(text)) return 'hi';
+  return /[\u1E00-\u1EFF]/.test(text) ? 'en' : null;
 }

@@ -12,7 +12,8 @@ test.each([
 test.each([
   ['Deleted “ஆதி”', 'ta'],
   ['आदि 60', 'hi'],
-  ['ta ki ṭa', null],
+  ['ta ki ṭa', 'en'],
+  ['60 BPM', null],
 ])('findScriptLanguage returns, for %j, %s', (text, expectedLanguage) => {
   expect(findScriptLanguage(text)).toBe(expectedLanguage);
 });

@@ -8,6 +8,8 @@ import { AppText } from '../components/AppText';
 import { FONT_FILES, TYPEFACES } from '../constants/fonts';
 import { LanguageContext } from '../hooks/useLanguage';
 import { formatDate } from '../lib/dates';
+import { formatTiles } from '../lib/phrase/text/tileNotation';
+import { createTile } from '../lib/phrase/tiles';
 import { LANGUAGES } from '../lib/settings';
 
 // The strings of the parser describe its input and are not drawn.
@@ -70,6 +72,12 @@ describe.each(LANGUAGES)('in the language %s, the bundled fonts have the glyphs 
 
   test('every other character in the code', () => {
     expect(listMissingGlyphs(renderTexts(sourceTexts, language))).toEqual([]);
+  });
+
+  test('phrase text with a retroflex and a dental ta', () => {
+    const text = formatTiles([createTile(['ki', 'ṭa', 'ki', 'ta'])]);
+
+    expect(listMissingGlyphs(renderTexts([text], language))).toEqual([]);
   });
 
   test('a date in every month', () => {

@@ -26,9 +26,9 @@ export function PhraseImportScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
-  const fontStyle = useTextStyle('body');
   const draft = useSelector(selectDraft);
   const text = useSelector((state) => state.explorer.importText);
+  const fontStyle = useTextStyle('body', 'regular', text);
   const [previewText, setPreviewText] = useState(text);
   const changeText = (newText) => dispatch(importTextChanged(newText));
 
