@@ -1,12 +1,11 @@
 // Writes the pictures of docs/plugin.md: the built VST3's panel in the scripted host's window.
-import { execFileSync } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
 import {
+  capturePanel,
   clickControl,
-  findPanelWindow,
   resetPointer,
   startWindowManager,
-  waitForReply,
+  waitUntil,
 } from '../test/e2e/panelWindow';
 import { withScriptedHost } from '../test/e2e/scriptedHost';
 
@@ -63,14 +62,16 @@ function captureScreenshot({ name, setup, isPreview, renderSeconds }) {
   return withScriptedHost(async (host) => {
     await host.sendCommand(setup);
     if (isPreview) {
-      clickControl('preview');
-      await waitForReply(host, { renderSeconds: 0.01 }, (reply) => reply.peakLevel > 0);
+      await clickControl('preview');
+      await waitUntil(
+        () => host.sendCommand({ renderSeconds: 0.01 }),
+        (reply) => reply.peakLevel > 0,
+      );
     }
     await host.sendCommand({ renderSeconds });
     resetPointer();
     await setTimeout(REPAINT_DELAY_MS);
-    const imagePath = `docs/images/plugin-${name}.png`;
-    execFileSync('import', ['-window', findPanelWindow(), '-strip', `PNG24:${imagePath}`]);
+    capturePanel('-strip', `PNG24:docs/images/plugin-${name}.png`);
   });
 }
 

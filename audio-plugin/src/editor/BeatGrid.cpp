@@ -16,6 +16,7 @@ constexpr float kPulseHeight = 26;
 constexpr float kAngaBarHeight = 3;
 constexpr float kGridRowHeight = 80;
 constexpr float kMinSyllableWidth = 15;
+constexpr float kSyllableWidthPerEm = 1.42F;
 constexpr float kMaxTickWidth = 6;
 constexpr float kTickHeight = 10;
 constexpr float kTallTickHeight = 18;
@@ -122,8 +123,9 @@ void BeatGrid::drawSyllable(juce::Graphics& graphics, const Pulse& pulse,
   graphics.setColour(fillColor);
   graphics.fillRoundedRectangle(bounds, kMarkRadius);
   const bool isBold = isAudible(pulse) || pulse.isAccented;
-  drawText(graphics, formatSyllable(pulse.syllableCode), bounds.expanded(kCellPadding, 0),
-           isBold ? typography::kBoldDiagram : typography::kDiagram, textColor);
+  TextStyle style = isBold ? typography::kBoldDiagram : typography::kDiagram;
+  style.size = std::min(style.size, bounds.getWidth() / kSyllableWidthPerEm);
+  drawText(graphics, formatSyllable(pulse.syllableCode), bounds, style, textColor);
 }
 
 void BeatGrid::drawTick(juce::Graphics& graphics, const Pulse& pulse,

@@ -24,7 +24,7 @@ void drawLabelledCard(juce::Graphics& graphics, const juce::Component& card) {
   juce::Colour outlineColor = colors::kOutlineColor;
   if (card.hasKeyboardFocus(true)) {
     outlineColor = colors::kBodyText;
-  } else if (card.isMouseOverOrDragging(true)) {
+  } else if (card.isMouseOverOrDragging()) {
     outlineColor = colors::kInactiveFill;
   }
   drawCard(graphics, card.getLocalBounds().toFloat(), kControlRadius, outlineColor);
@@ -36,12 +36,13 @@ void drawLabelledCard(juce::Graphics& graphics, const juce::Component& card) {
 
 PanelLookAndFeel::PanelLookAndFeel() {
   setColour(juce::ComboBox::textColourId, colors::kTitleText);
-  setColour(juce::PopupMenu::backgroundColourId, juce::Colours::transparentBlack);
+  setColour(juce::PopupMenu::backgroundColourId, colors::kScreenBackground);
   setColour(juce::Slider::trackColourId, colors::kActionFill);
   setColour(juce::Slider::textBoxTextColourId, colors::kTitleText);
   setColour(juce::Slider::textBoxBackgroundColourId, colors::kCardBackground);
   setColour(juce::Slider::textBoxOutlineColourId, juce::Colours::transparentBlack);
   setColour(juce::Slider::textBoxHighlightColourId, colors::kInactiveFill);
+  setColour(juce::TextEditor::focusedOutlineColourId, juce::Colours::transparentBlack);
   setColour(juce::CaretComponent::caretColourId, colors::kActionFill);
 }
 
@@ -63,6 +64,7 @@ void PanelLookAndFeel::drawComboBox(juce::Graphics& graphics, int width, int hei
 
 void PanelLookAndFeel::positionComboBoxText(juce::ComboBox& menu, juce::Label& label) {
   label.setBounds(getCardValueBounds(menu));
+  label.setInterceptsMouseClicks(false, false);
 }
 
 juce::PopupMenu::Options PanelLookAndFeel::getOptionsForComboBoxPopupMenu(juce::ComboBox& menu,
@@ -81,6 +83,7 @@ juce::Font PanelLookAndFeel::getPopupMenuFont() { return createFont(typography::
 int PanelLookAndFeel::getPopupMenuBorderSize() { return kMenuPadding; }
 
 void PanelLookAndFeel::drawPopupMenuBackground(juce::Graphics& graphics, int width, int height) {
+  graphics.fillAll(findColour(juce::PopupMenu::backgroundColourId));
   drawCard(graphics, juce::Rectangle(width, height).toFloat(), kControlRadius,
            colors::kInactiveFill);
 }
@@ -111,6 +114,13 @@ juce::Slider::SliderLayout PanelLookAndFeel::getSliderLayout(juce::Slider& slide
 juce::Label* PanelLookAndFeel::createSliderTextBox(juce::Slider& slider) {
   juce::Label* label = LookAndFeel_V4::createSliderTextBox(slider);
   label->setJustificationType(juce::Justification::centredRight);
+  label->onEditorShow = [label] {
+    juce::TextEditor& editor = *label->getCurrentTextEditor();
+    editor.setColour(juce::TextEditor::backgroundColourId, colors::kOutlineColor);
+    editor.setBorder({});
+    editor.setIndents(0, 0);
+    editor.setJustification(juce::Justification::centredRight);
+  };
   return label;
 }
 

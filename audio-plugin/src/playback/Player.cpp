@@ -37,8 +37,9 @@ PlayerSnapshot Player::renderBlock(const PluginConfig& config, const HostPositio
     cancelHits(midi);
   } else {
     const BlockTiming block = advanceTimeline(host, audio.getNumSamples());
-    scheduleHits(block, host.isPlaying, midi);
-    snapshot.beat = host.isPlaying ? block.startBeat : std::max(0.0, block.startBeat);
+    const bool isPreview = snapshot.status == PlayerStatus::kPreviewing;
+    scheduleHits(block, isPreview, midi);
+    snapshot.beat = isPreview ? std::max(0.0, block.startBeat) : block.startBeat;
   }
 
   const auto frameCount = static_cast<size_t>(audio.getNumSamples());
@@ -74,14 +75,14 @@ BlockTiming Player::advanceTimeline(const HostPosition& host, int frameCount) {
   return timeline_.advanceAtTempo(host, tempoBpm, frameCount);
 }
 
-void Player::scheduleHits(const BlockTiming& block, bool isMidiOn, juce::MidiBuffer& midi) {
+void Player::scheduleHits(const BlockTiming& block, bool isPreview, juce::MidiBuffer& midi) {
   if (block.isSeek) {
     cancelHits(midi);
   }
 
   noteSender_.beginBlock(block);
   midiCursor_.advance(sequence_, block, 0, [&](const Hit& hit, double beat) {
-    if (isMidiOn) {
+    if (!isPreview) {
       noteSender_.startNote(hit, beat, config_, block, midi);
     }
   });
@@ -89,7 +90,10 @@ void Player::scheduleHits(const BlockTiming& block, bool isMidiOn, juce::MidiBuf
 
   const int latencyFrames = mixer_.getLatencyFrames();
   audioCursor_.advance(sequence_, block, latencyFrames, [&](const Hit& hit, double beat) {
-    mixer_.scheduleHit(hit, std::max(0, block.getFrameOffset(beat)) - latencyFrames);
+    // A preview starts before beat 0 only to leave time for its first consonant.
+    if (!isPreview || beat >= 0) {
+      mixer_.scheduleHit(hit, std::max(0, block.getFrameOffset(beat)) - latencyFrames);
+    }
   });
 }
 

@@ -40,7 +40,7 @@ class Player {
  private:
   void applyConfig(const PluginConfig& config, PlayerStatus status, juce::MidiBuffer& midi);
   BlockTiming advanceTimeline(const HostPosition& host, int frameCount);
-  void scheduleHits(const BlockTiming& block, bool isMidiOn, juce::MidiBuffer& midi);
+  void scheduleHits(const BlockTiming& block, bool isPreview, juce::MidiBuffer& midi);
   void cancelHits(juce::MidiBuffer& midi);
 
   PluginConfig config_;

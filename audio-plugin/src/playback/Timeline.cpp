@@ -51,7 +51,10 @@ BlockTiming Timeline::advanceWithHost(const HostPosition& host, int frameCount) 
   if (host.frameIndex == nextFrameIndex_) {
     toleranceBeats += previousBlock_.frameCount * getBeatsPerFrame(kMaxTempoErrorBpm);
   }
-  block.isSeek = mode_ != Mode::kHost || std::abs(jumpBeats + block.wrappedBeats) > toleranceBeats;
+  const bool isStalled =
+      block.startBeat >= previousBlock_.startBeat && block.startBeat < expectedBeat;
+  const bool isContinuous = isStalled || std::abs(jumpBeats + block.wrappedBeats) <= toleranceBeats;
+  block.isSeek = mode_ != Mode::kHost || !isContinuous;
 
   mode_ = Mode::kHost;
   nextFrameIndex_ = host.frameIndex + frameCount;
@@ -82,7 +85,10 @@ BlockTiming Timeline::advanceClock(Mode mode, int64_t frameIndex, double tempoBp
   block.frameCount = frameCount;
 
   const double jumpBeats = static_cast<double>(frameIndex - nextFrameIndex_) * block.beatsPerFrame;
-  block.isSeek = mode_ != mode || std::abs(jumpBeats) > kMaxRoundingErrorBeats;
+  const bool isStalled =
+      frameIndex >= nextFrameIndex_ - previousBlock_.frameCount && frameIndex < nextFrameIndex_;
+  const bool isContinuous = isStalled || std::abs(jumpBeats) <= kMaxRoundingErrorBeats;
+  block.isSeek = mode_ != mode || !isContinuous;
 
   const double startSeconds = static_cast<double>(frameIndex) / sampleRate_;
   if (block.isSeek) {

@@ -29,7 +29,8 @@ struct BlockTiming {
   double startBeat = 0;
   double beatsPerFrame = 0;
   int frameCount = 0;
-  /// True when the block does not continue the previous one. A loop wrap is not a seek.
+  /// True when the block does not continue the previous one. A loop wrap is not a seek, and
+  /// neither is a stalled position, which moved forward by less than a block or not at all.
   bool isSeek = false;
   /// The loop's length if the host wrapped since the previous block, and otherwise 0.
   double wrappedBeats = 0;

@@ -1,4 +1,4 @@
-import { clickControl, startWindowManager, waitForReply } from './panelWindow';
+import { clickControl, startWindowManager, waitUntil } from './panelWindow';
 import { withScriptedHost } from './scriptedHost';
 
 let windowManager;
@@ -15,9 +15,12 @@ test('Randomize changes tala, nadai, length and sound, and nothing else', () =>
   withScriptedHost(async (host) => {
     const { parameters: initialValues } = await host.sendCommand({ panelScale: 1 });
 
-    clickControl('randomize');
+    await clickControl('randomize');
 
-    const { parameters } = await waitForReply(host, {}, (reply) => reply.parameters.Tala !== 'Adi');
+    const { parameters } = await waitUntil(
+      () => host.sendCommand({}),
+      (reply) => reply.parameters.Tala !== 'Adi',
+    );
     const changedNames = Object.keys(parameters).filter(
       (name) => parameters[name] !== initialValues[name],
     );
@@ -28,9 +31,12 @@ test('Preview is audible and sends no MIDI', () =>
   withScriptedHost(async (host) => {
     await host.sendCommand({ isPlaying: false, panelScale: 1 });
 
-    clickControl('preview');
+    await clickControl('preview');
 
-    await waitForReply(host, { renderSeconds: 0.1 }, (reply) => reply.peakLevel > 0);
+    await waitUntil(
+      () => host.sendCommand({ renderSeconds: 0.1 }),
+      (reply) => reply.peakLevel > 0,
+    );
     const { notes, peakLevel } = await host.sendCommand({ renderSeconds: 4 });
     expect(peakLevel).toBeGreaterThan(0.1);
     expect(notes).toEqual([]);

@@ -1,11 +1,13 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
+import { colors } from '../../../src/constants/theme';
 
 const TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 50;
 
-/** Centres of controls in the panel at its initial size. */
+/** Points of the panel at its initial size. */
+const MARGIN_POSITION = [1, 1];
 const CONTROL_POSITIONS = { randomize: [633, 532], preview: [819, 532] };
 
 function runXdotool(...commandArguments) {
@@ -24,28 +26,47 @@ export async function startWindowManager() {
   return windowManager;
 }
 
-/** Waits for the scripted host's panel, and returns its X window id. */
-export function findPanelWindow() {
+/** Polls `readValue` until `isExpected` accepts its result, and returns that result. */
+export async function waitUntil(readValue, isExpected) {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const value = await readValue();
+    if (isExpected(value)) return value;
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  throw new Error(`No value met ${isExpected} within ${TIMEOUT_MS} ms`);
+}
+
+function findPanelWindow() {
   return runXdotool('search', '--sync', '--onlyvisible', '--name', '^Samam$').trim();
 }
 
-export function clickControl(controlName) {
-  const [x, y] = CONTROL_POSITIONS[controlName];
-  runXdotool('mousemove', '--window', findPanelWindow(), x, y, 'click', 1);
+/** Runs ImageMagick's `import` on the scripted host's window, and returns its output. */
+export function capturePanel(...importArguments) {
+  return execFileSync('import', ['-window', findPanelWindow(), ...importArguments], {
+    encoding: 'utf8',
+  });
+}
+
+function movePointer([x, y]) {
+  runXdotool('mousemove', '--window', findPanelWindow(), x, y);
+}
+
+function readPixelColor([x, y]) {
+  return capturePanel('-crop', `1x1+${x}+${y}`, '-depth', '8', 'txt:').match(/#[0-9A-F]{6}/)[0];
+}
+
+/** Waits until the panel has painted its background, since an earlier click would be lost. */
+export async function clickControl(controlName) {
+  await waitUntil(
+    () => readPixelColor(MARGIN_POSITION),
+    (color) => color === colors.screenBackground,
+  );
+  movePointer(CONTROL_POSITIONS[controlName]);
+  runXdotool('click', 1);
 }
 
 /** Moves the pointer to the panel's margin, where it highlights no control. */
 export function resetPointer() {
-  runXdotool('mousemove', '--window', findPanelWindow(), 1, 1);
-}
-
-/** Repeats `command` until `isExpected(reply)`, and returns that reply. */
-export async function waitForReply(host, command, isExpected) {
-  const deadline = Date.now() + TIMEOUT_MS;
-  while (Date.now() < deadline) {
-    const reply = await host.sendCommand(command);
-    if (isExpected(reply)) return reply;
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-  throw new Error(`No reply to ${JSON.stringify(command)} met ${isExpected} in ${TIMEOUT_MS} ms`);
+  movePointer(MARGIN_POSITION);
 }

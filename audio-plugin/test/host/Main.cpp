@@ -82,9 +82,11 @@ class CommandRunner {
 
   void openPanel(float scale) {
     juce::AudioProcessorEditor* editor = host_->getPlugin().createEditorIfNeeded();
-    window_.emplace("Samam", true);
+    window_.emplace("Samam", false);
     window_->setUsingNativeTitleBar(true);
     window_->setContentOwned(editor, true);
+    // A window that is created before it has its size can shrink again on a late X event.
+    window_->addToDesktop();
     window_->setVisible(true);
     editor->setScaleFactor(scale);
   }

@@ -146,6 +146,28 @@ TEST(HostSync, MissesAndRepeatsNoPulseWhenTheHostRoundsItsPosition) {
   EXPECT_EQ(listSyllables(host.notes).size(), 80U);
 }
 
+TEST(HostSync, RepeatsNoPulseWhileTheHostPositionStandsStill) {
+  ScriptedHost host;
+
+  for (int blockIndex = 0; blockIndex < 4; ++blockIndex) {
+    host.seekToBeat(0);
+    host.renderBlock(512);
+  }
+
+  EXPECT_THAT(listNumbers(host.notes), ElementsAre(48, 60));
+}
+
+TEST(HostSync, RepeatsNoPulseInThePreRollOfAHostThatGivesNoTempo) {
+  ScriptedHost host;
+  host.prepare(48000, 4096);
+  host.transport.reportsTempo = false;
+  host.seekToBeat(-1);
+
+  host.renderBeats(2);
+
+  EXPECT_THAT(listNumbers(host.notes), ElementsAre(48, 60, 61));
+}
+
 TEST(HostSync, StaysOnTheGridTenHoursIntoAProject) {
   ScriptedHost host;
   host.seekToBeat(72000);

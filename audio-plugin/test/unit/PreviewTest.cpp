@@ -21,6 +21,17 @@ TEST_F(Preview, IsAudible) {
   EXPECT_GT(measurePeakLevel(host_.audio), 0.1F);
 }
 
+TEST_F(Preview, PlaysNoPulseBeforeBeat1) {
+  host_.transport.tempoBpm = 240;
+  host_.setParameter("Nadai", "Sankirna");
+  host_.setParameter("Speed", "2nd speed");
+  host_.setParameter("Sound", "Tabla");
+
+  host_.renderFrames(1200);
+
+  EXPECT_LT(measurePeakLevel(host_.audio), 1e-6F);
+}
+
 TEST_F(Preview, SendsNoMidi) {
   host_.renderBeats(8);
 
