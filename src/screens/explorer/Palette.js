@@ -24,28 +24,34 @@ const MAX_TEXT_SCALE = 1.3;
 // In a shorter window the jatis scroll in one row, which leaves a second row to the timeline.
 const MIN_TWO_ROW_WINDOW_HEIGHT = 720;
 
-function JatiButton({ units, onAppend, isDisabled, style }) {
+const JatiLabel = memo(function JatiLabel({ units }) {
   const { t } = useTranslation();
   const tile = createJatiTile(units);
   const steps = getTileSteps(tile);
   const lines = [steps.slice(0, FIRST_LINE_LENGTHS[units]), steps.slice(FIRST_LINE_LENGTHS[units])];
+  const text = lines.map((line) => formatSyllables(t, line)).join('\n');
   return (
-    <PressableControl
-      label={t('explorer.palette.addJati', { units })}
-      accessibilityHint={formatSyllables(t, steps)}
-      isDisabled={isDisabled}
-      onPress={() => onAppend(tile)}
-      style={[surfaceStyles.control, styles.button, style]}
-    >
+    <>
       <AppText variant="subtitle" color={getTileColor(tile)} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {units}
       </AppText>
       <AppText variant="diagram" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
-        {lines
-          .map((line) => formatSyllables(t, line))
-          .join('\n')
-          .trim()}
+        {text.trim()}
       </AppText>
+    </>
+  );
+});
+
+function JatiButton({ units, onAppend, isDisabled, style }) {
+  const { t } = useTranslation();
+  return (
+    <PressableControl
+      label={t('explorer.palette.addJati', { units })}
+      isDisabled={isDisabled}
+      onPress={() => onAppend(createJatiTile(units))}
+      style={[surfaceStyles.control, styles.button, style]}
+    >
+      <JatiLabel units={units} />
     </PressableControl>
   );
 }
@@ -151,5 +157,9 @@ const styles = StyleSheet.create({
     borderColor: colors.inactiveFill,
     backgroundColor: colors.transparent,
   },
-  tihaiButton: { borderColor: colors.actionTint, backgroundColor: colors.actionTint },
+  tihaiButton: {
+    flexShrink: 0,
+    borderColor: colors.actionTint,
+    backgroundColor: colors.actionTint,
+  },
 });

@@ -52,7 +52,7 @@ export const PhraseCard = memo(function PhraseCard({ onOpenSheet, onTilePress })
   const phrase = useSelector(selectDraftRhythm);
   const handSize = useSelector((state) => state.settings.handSize);
   const { isActive } = usePlayback('explorer');
-  const { playhead, tala, cycleIndex, audibleTileKey, cursorBeats } = usePhrasePlayhead();
+  const { playhead, tala, cycleIndex, audibleTileKey, cursorBeats } = usePhrasePlayhead(isActive);
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const handScale = Math.min(1, windowHeight / FULL_HAND_WINDOW_HEIGHT);
   const isEmpty = phrase.items.length === 0;

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -14,12 +14,17 @@ import { clearDraft } from '../../store/explorerThunks';
 
 const MAX_TEXT_SCALE = 1.5;
 
+function selectSetup(state) {
+  const { talaId, kalai, nadai, speed } = selectDraft(state);
+  return { talaId, kalai, nadai, speed };
+}
+
 /** The top of the phrase card: the name and setup, Clear, and the menu. */
 export const PhraseHeading = memo(function PhraseHeading({ onOpenSheet }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const name = useSelector(selectDraftName);
-  const summary = useSelector((state) => formatPhraseSetup(t, selectDraft(state)));
+  const summary = formatPhraseSetup(t, useSelector(selectSetup, shallowEqual));
   const isEmpty = useSelector(selectIsDraftEmpty);
 
   return (
@@ -74,6 +79,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     paddingVertical: 7,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

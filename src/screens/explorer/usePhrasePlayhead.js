@@ -9,12 +9,14 @@ import { selectDraftSequence } from '../../store/explorerPlayback';
  * Returns the Explorer's `playhead`, its audible `tala` and `cycleIndex`, and two shared values that
  * are null in silence: the `audibleTileKey`, and the `cursorBeats` of the cycle strip.
  */
-export function usePhrasePlayhead() {
+export function usePhrasePlayhead(isActive) {
   const playhead = usePlayhead('explorer');
-  const { sequence, cycleIndex } = useAudibleCycle(useSelector(selectDraftSequence), playhead);
+  // Null while stopped, so that an edit builds no sequence and restarts no worklet.
+  const selectedSequence = useSelector((state) => (isActive ? selectDraftSequence(state) : null));
+  const { sequence, cycleIndex } = useAudibleCycle(selectedSequence, playhead);
   const groups = useMemo(
     () =>
-      sequence.groups.map(({ tileIndex, start, firstStepIndex }) => ({
+      (sequence?.groups ?? []).map(({ tileIndex, start, firstStepIndex }) => ({
         tileKey: sequence.items[tileIndex]?.key ?? null,
         // Added to a step's index, this gives its pulse count from the first samam.
         pulseOffset: start.pulseCount - firstStepIndex,
@@ -33,5 +35,5 @@ export function usePhrasePlayhead() {
     return (group.pulseOffset + stepIndex - pulseInBeat) / pulsesPerBeat + (beatPosition % 1);
   });
 
-  return { playhead, tala: sequence.tala, cycleIndex, audibleTileKey, cursorBeats };
+  return { playhead, tala: sequence?.tala, cycleIndex, audibleTileKey, cursorBeats };
 }

@@ -16,8 +16,9 @@ export function SaveSheets({ sheetName, onOpenSheet, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const record = useSelector(selectDraftRecord);
-  const name = useSelector(
-    (state) => selectDraftName(state) ?? formatDefaultName(t, selectDraft(state)),
+  const name = useSelector(selectDraftName);
+  const defaultName = useSelector((state) =>
+    sheetName === 'saveName' ? formatDefaultName(t, selectDraft(state)) : '',
   );
   const title = t('explorer.save.title');
 
@@ -44,7 +45,7 @@ export function SaveSheets({ sheetName, onOpenSheet, onClose }) {
       <NameSheet
         title={title}
         isVisible={sheetName === 'saveName'}
-        initialName={name}
+        initialName={name ?? defaultName}
         library={phraseLibrary}
         onSubmit={(newName) => dispatch(saveDraft(randomUUID(), newName))}
         onClose={onClose}

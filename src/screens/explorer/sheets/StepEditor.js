@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   pulse: { paddingHorizontal: spacing.xs },
   unselectedPulse: { backgroundColor: colors.screenBackground },
   hint: { paddingVertical: spacing.xs },
-  syllableKey: { flexGrow: 1, flexBasis: '15%', paddingHorizontal: 0 },
+  syllableKey: { flexGrow: 1, minWidth: '15%', paddingHorizontal: spacing.xs },
   commandKey: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -53,7 +53,9 @@ function TihaiRow({ phrase, tihai, cursorBeats, onAdd }) {
           onPress={isPlaying ? stopPlayback : playTihai}
         />
         <View style={styles.text}>
-          <AppText variant="heading">{counts}</AppText>
+          <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+            {counts}
+          </AppText>
           <AppText variant="secondary" color={colors.bodyText}>
             {formatTileText(t, tihai.tiles[0])}
           </AppText>

@@ -1,17 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 
 /**
  * Keeps the shared value `frames` equal to the frame of each of `tiles`, within the view that takes
  * `containerProps`. `registerTileView(key, view)` is the ref callback of a tile.
  */
-export function useTileFrames(tiles, tileWaits) {
+export function useTileFrames(frames, tiles, tileWaits) {
   const { language } = useTranslation().i18n;
   const { fontScale } = useWindowDimensions();
   const [containerWidth, setContainerWidth] = useState(0);
-  const frames = useSharedValue([]);
   const containerRef = useRef(null);
   const viewsByKey = useRef(new Map());
   const lastMeasurement = useRef({ sizeKey: null, tiles: [], frames: [] });
@@ -48,5 +46,5 @@ export function useTileFrames(tiles, tileWaits) {
     ref: containerRef,
     onLayout: ({ nativeEvent }) => setContainerWidth(nativeEvent.layout.width),
   };
-  return { frames, containerProps, registerTileView };
+  return { containerProps, registerTileView };
 }

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
+import { TILE_GAP } from '../../../components/phrase/TileFace';
+import { MAX_TILE_COUNT } from '../../../constants/limits';
+import { colors, spacing } from '../../../constants/theme';
+import { hasRoomForTiles } from '../../../lib/phrase/phrase';
+import { listTileWaits } from '../../../lib/phrase/timing';
+import { selectDraftRhythm } from '../../../store/explorerSelectors';
+import { DragPreview } from './DragPreview';
+import { TimelineTile } from './TimelineTile';
+import { useTileFrames } from './useTileFrames';
+
+/** The draft's tiles in wrapped rows. It writes their positions to the shared value `frames`. */
+export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...tileProps }) {
+  const { t } = useTranslation();
+  const phrase = useSelector(selectDraftRhythm);
+  const tiles = phrase.items;
+  const tileWaits = listTileWaits(phrase);
+  const { containerProps, registerTileView } = useTileFrames(frames, tiles, tileWaits);
+  const draggedTile = tiles.find((tile) => tile.key === draggedTileKey);
+  const isFull = !hasRoomForTiles(phrase, 1);
+
+  return (
+    <View {...containerProps} collapsable={false} style={styles.tiles}>
+      {tiles.map((tile, index) => (
+        <TimelineTile
+          key={tile.key}
+          {...tileProps}
+          tile={tile}
+          waitPulses={tileWaits[index]}
+          isSwiped={tile.key === swipedTileKey}
+          isDragged={tile === draggedTile}
+          registerTileView={registerTileView}
+        />
+      ))}
+      <AppText
+        variant="secondary"
+        color={isFull ? colors.actionFill : colors.captionText}
+        style={styles.caption}
+      >
+        {isFull
+          ? t('explorer.timeline.full', { max: MAX_TILE_COUNT })
+          : t('explorer.timeline.hint')}
+      </AppText>
+      {draggedTile && <DragPreview tile={draggedTile} drag={drag} frames={frames} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP, paddingHorizontal: spacing.md },
+  caption: { width: '100%', paddingBottom: TILE_GAP },
+});
