@@ -105,7 +105,7 @@ const ICONS = [
     content: drawLogo(COLOR_PALETTE),
   },
   {
-    filePath: 'assets/favicon.png',
+    filePath: 'dev/favicon.png',
     pixelSize: 96,
     viewSize: 224,
     content: drawBackground(224, 50) + drawHand(COLOR_PALETTE),
