@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TARGET_SIZE, spacing } from '../constants/theme';
+import { useLayoutWidth } from '../hooks/useLayoutWidth';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -21,9 +22,10 @@ export function TabHeader({ title, children }) {
 export function StackHeader({ title, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [actionsWidth, onActionsLayout] = useLayoutWidth();
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.backArea, { width: actionsWidth }]}>
         <IconButton
           isPlain
           icon="chevron-back"
@@ -37,7 +39,9 @@ export function StackHeader({ title, children }) {
       <AppText variant="heading" role="heading" align="center" style={styles.stackTitle}>
         {title}
       </AppText>
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      <View onLayout={onActionsLayout} style={[styles.actions, styles.stackActions]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -52,10 +56,12 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  tabHeader: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  tabHeader: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   tabTitle: { flexGrow: 1 },
-  stackTitle: { flexShrink: 1 },
-  side: { flex: 1, flexDirection: 'row', minWidth: 64 },
+  stackTitle: { flex: 1, minWidth: '45%' },
+  // As wide as the actions, to centre the title, while the title has room.
+  backArea: { flexDirection: 'row', flexShrink: 1, minWidth: MIN_TARGET_SIZE },
+  stackActions: { minWidth: MIN_TARGET_SIZE },
   // Aligns the chevron, not its target, with the screen's content.
   backButton: { marginLeft: -spacing.md },
   actions: {

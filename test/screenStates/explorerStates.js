@@ -34,7 +34,10 @@ export const EXPLORER_STATES = {
     tapButton('explorer.placement.title'),
   ),
   'explorer-fix-sheet': defineExplorerState(UNFINISHED_DRAFT, tapButton('explorer.fix.action')),
-  'explorer-tihai-sheet': defineExplorerState(UNFINISHED_DRAFT, tapButton('explorer.tihai.title')),
+  'explorer-tihai-sheet': defineExplorerState(
+    UNFINISHED_DRAFT,
+    tapButton('explorer.palette.tihai'),
+  ),
   'explorer-tile-sheet': defineExplorerState(UNFINISHED_DRAFT, openFirstTile),
   'explorer-steps-sheet': defineExplorerState(
     UNFINISHED_DRAFT,
