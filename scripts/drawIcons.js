@@ -105,7 +105,7 @@ const ICONS = [
     content: drawLogo(COLOR_PALETTE),
   },
   {
-    filePath: 'dev/favicon.png',
+    filePath: 'dev/public/favicon.ico',
     pixelSize: 96,
     viewSize: 224,
     content: drawBackground(224, 50) + drawHand(COLOR_PALETTE),
