@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import samples from '../../data/samples.json';
+import { applyMixerSettings } from '../../src/lib/applyMixerSettings';
 import { DEFAULT_ENGINE_CONFIG, engineConfigSchema } from '../../src/lib/engineConfig';
 import { buildPhraseSequence } from '../../src/lib/phrase/phraseSequence';
 import { buildSequence, createTransport } from '../../src/lib/sequence';
-import { DEFAULT_SETTINGS, settingsSchema, VOLUME_FIELDS } from '../../src/lib/settings';
+import { DEFAULT_SETTINGS, settingsSchema } from '../../src/lib/settings';
 import { parseWithSchema } from '../../src/lib/validation';
 import { createVirtualClockAudioEngine } from '../engine/createVirtualClockAudioEngine';
 import { phraseRequestSchema, resolvePhrase } from './resolvePhrase';
@@ -30,14 +31,6 @@ const requestSchema = z.strictObject({
   phrase: phraseRequestSchema.optional(),
 });
 
-function applySettings(audioEngine, settings) {
-  for (const [layer, field] of Object.entries(VOLUME_FIELDS)) {
-    audioEngine.setGain(layer, settings[field]);
-  }
-  audioEngine.setDronePitch(settings.dronePitch);
-  audioEngine.setReverbOn(settings.reverbOn);
-}
-
 /**
  * Plays a request (docs/render.md) on the virtual clock. Resolves to `{ hits, sampleRate, audio }`,
  * where `audio` is `{ left, right, frameIndex }` with `hasAudio`, and null without.
@@ -56,7 +49,7 @@ export async function renderRequest(unparsedRequest, { hasAudio = false } = {}) 
 
   const { audioEngine, device } = createVirtualClockAudioEngine({ sampleRate, seed });
   await audioEngine.loadSamples(samples);
-  applySettings(audioEngine, request.settings);
+  applyMixerSettings(audioEngine, request.settings);
   await audioEngine.startPlayback(
     {
       sequence: phrase ? buildPhraseSequence(phrase) : buildSequence(config),

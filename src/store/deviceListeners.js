@@ -1,4 +1,4 @@
-import { VOLUME_FIELDS } from '../lib/settings';
+import { applyMixerSettings } from '../lib/applyMixerSettings';
 import { createResourceListener } from './createResourceListener';
 import { samplesRequested, selectPlayingSource } from './playbackSlice';
 import { subscribeToCycles } from './subscribeToCycles';
@@ -34,12 +34,7 @@ function subscribeSamamHaptic({ extra: { audioEngine, haptics } }) {
 }
 
 function sendMixerSettings(action, { getState, extra: { audioEngine } }) {
-  const { settings } = getState();
-  for (const [layer, field] of Object.entries(VOLUME_FIELDS)) {
-    audioEngine.setGain(layer, settings[field]);
-  }
-  audioEngine.setDronePitch(settings.dronePitch);
-  audioEngine.setReverbOn(settings.reverbOn);
+  applyMixerSettings(audioEngine, getState().settings);
 }
 
 /** Listener middleware entries for the mixer, the screen lock and the beat-1 haptic. */

@@ -26,7 +26,7 @@ export const progressSlice = createSlice({
   },
 });
 
-export const { lessonMarked, lessonOpened, progressLoaded } = progressSlice.actions;
+export const { lessonMarked, lessonOpened } = progressSlice.actions;
 
 export const selectProgress = (state) => state.progress;
 
@@ -48,6 +48,6 @@ export const progressStoredField = defineStoredList({
   idField: 'lessonId',
   recordSchema: lessonProgressSchema,
   selectValue: selectProgress,
-  createLoadedAction: progressLoaded,
+  createLoadedAction: progressSlice.actions.progressLoaded,
   mergeValues: mergeProgress,
 });

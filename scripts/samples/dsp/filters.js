@@ -17,7 +17,7 @@ function applyBiquad(signal, [b0, b1, b2], [a0, a1, a2]) {
   });
 }
 
-export function applyHighPass(signal, cutoffHz) {
+function applyHighPass(signal, cutoffHz) {
   const { cosine, alpha } = getFilterTerms(cutoffHz);
   const b0 = (1 + cosine) / 2;
   return applyBiquad(signal, [b0, -2 * b0, b0], [1 + alpha, -2 * cosine, 1 - alpha]);
@@ -28,7 +28,7 @@ export function applyZeroPhaseHighPass(signal, cutoffHz) {
   return applyHighPass(applyHighPass(signal, cutoffHz).reverse(), cutoffHz).reverse();
 }
 
-export function applyLowPass(signal, cutoffHz) {
+function applyLowPass(signal, cutoffHz) {
   const { cosine, alpha } = getFilterTerms(cutoffHz);
   const b0 = (1 - cosine) / 2;
   return applyBiquad(signal, [b0, 2 * b0, b0], [1 + alpha, -2 * cosine, 1 - alpha]);

@@ -1,16 +1,17 @@
+import { clampNumber } from '../../../src/lib/numbers';
+
 // A signal is a mono Float32Array at SAMPLE_RATE. No function in dsp/ modifies its arguments.
 export const SAMPLE_RATE = 48000;
 
 export const convertMsToFrames = (milliseconds) => Math.round((milliseconds * SAMPLE_RATE) / 1000);
 export const convertFramesToMs = (frameCount) => (frameCount * 1000) / SAMPLE_RATE;
 export const convertDbToGain = (decibels) => 10 ** (decibels / 20);
-export const convertGainToDb = (gain) => 20 * Math.log10(Math.max(gain, 1e-9));
-export const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
+const convertGainToDb = (gain) => 20 * Math.log10(Math.max(gain, 1e-9));
 export const interpolateLinear = (from, to, fraction) => from + (to - from) * fraction;
 
 /** Returns a raised-cosine ramp: 0 up to `start`, 1 from `end`. */
 export function computeRamp(position, start, end) {
-  return 0.5 - 0.5 * Math.cos(Math.PI * clampValue((position - start) / (end - start), 0, 1));
+  return 0.5 - 0.5 * Math.cos(Math.PI * clampNumber((position - start) / (end - start), 0, 1));
 }
 
 export function generateSignal(durationMs, getValueAtSeconds) {

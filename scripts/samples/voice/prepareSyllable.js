@@ -1,9 +1,9 @@
+import { clampNumber } from '../../../src/lib/numbers';
 import { applyHighShelf } from '../dsp/filters';
 import {
   applyEnvelope,
   applyFades,
   applyGain,
-  clampValue,
   computeRamp,
   convertDbToGain,
   interpolateLinear,
@@ -72,7 +72,7 @@ function sharpenAttack(signal, onsetMs) {
   // The running maximum makes the boost fall monotonically and end at the vowel's peak.
   const boostsDb = envelopeDb.map((_, vowelMs) => {
     const reachedDb = Math.max(...envelopeDb.slice(0, vowelMs + 1));
-    return clampValue(peakDb + ATTACK_LEVEL_DB - reachedDb, 0, MAX_ATTACK_BOOST_DB);
+    return clampNumber(peakDb + ATTACK_LEVEL_DB - reachedDb, 0, MAX_ATTACK_BOOST_DB);
   });
   const consonant = sliceSignal(signal, 0, onsetMs);
   const consonantDb = Math.max(...measureEnvelopeDb(consonant, ATTACK_WINDOW_MS));
