@@ -2,7 +2,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { createSection, createSequence, createTransport } from '../lib/sequence';
 import { getPhraseSyllables } from '../lib/syllables';
 import { getTala } from '../lib/talas';
-import { isActiveStatus, playbackRequested, playbackStopped } from './playbackSlice';
+import { playbackRequested, playbackStopped, selectActiveSource } from './playbackSlice';
 
 export const AUDITION_TALA = getTala({ talaId: 'rupakam' });
 const TEMPO_BPM = 72;
@@ -19,10 +19,6 @@ export const auditionSlice = createSlice({
 });
 
 const { auditionChanged } = auditionSlice.actions;
-
-function selectActiveSource({ playback }) {
-  return isActiveStatus(playback.status) ? playback.source : null;
-}
 
 /**
  * Plays `layer` until the end of the next cycle, unless another source is playing. A call during an

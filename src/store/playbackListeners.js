@@ -12,11 +12,13 @@ import {
   samplesFailed,
   samplesLoaded,
   samplesRequested,
+  selectActiveSource,
   selectPlayingSource,
   selectRampedTempo,
   tempoRamped,
 } from './playbackSlice';
 import { selectPlaybackConfig } from './playbackSources';
+import { practiceChanged, practiceSetupReplaced } from './practiceSlice';
 import { subscribeToCycles } from './subscribeToCycles';
 
 function createNotification({ sequence }) {
@@ -81,8 +83,21 @@ function selectIsRamping(state) {
   );
 }
 
-function subscribeRampedTempo({ dispatch, extra: { audioEngine } }) {
-  return subscribeToCycles(audioEngine, ({ tempoBpm }) => dispatch(tempoRamped(tempoBpm)));
+/** Tracks the tempo of a ramp. A ramp turned off while playing leaves that tempo in the setup. */
+function subscribeRampedTempo({ dispatch, getState, extra: { audioEngine } }) {
+  const unsubscribe = subscribeToCycles(audioEngine, ({ tempoBpm }) =>
+    dispatch(tempoRamped(tempoBpm)),
+  );
+  return () => {
+    unsubscribe();
+    const tempoBpm = selectRampedTempo(getState());
+    if (tempoBpm !== null) dispatch(practiceChanged({ tempoBpm }));
+  };
+}
+
+/** The count-in, ramp and timer of a new setup all count from the start of playback. */
+function restartPractice(action, { dispatch, getState }) {
+  if (selectActiveSource(getState()) === 'practice') dispatch(playbackRequested('practice'));
 }
 
 /** Listener middleware entries that keep the engine in step with the playback state. */
@@ -98,5 +113,6 @@ export const playbackListeners = [
       isEngineRunning(previousState) && isEngineRunning(state) && !playbackRequested.match(action),
     effect: sendConfigChanges,
   },
+  { actionCreator: practiceSetupReplaced, effect: restartPractice },
   createResourceListener(selectIsRamping, subscribeRampedTempo),
 ];

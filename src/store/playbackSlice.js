@@ -81,6 +81,11 @@ export function selectPlaybackStatus({ playback }, source) {
   return playback.source === source ? playback.status : 'stopped';
 }
 
+/** Returns the source that is starting or playing, or null. */
+export function selectActiveSource({ playback }) {
+  return isActiveStatus(playback.status) ? playback.source : null;
+}
+
 /** Returns the source that is audible, or null. */
 export function selectPlayingSource({ playback }) {
   return playback.status === 'playing' ? playback.source : null;

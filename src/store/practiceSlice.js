@@ -1,7 +1,8 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_ENGINE_CONFIG } from '../lib/engineConfig';
+import { DEFAULT_ENGINE_CONFIG, engineConfigSchema } from '../lib/engineConfig';
 import { buildTrainerSequence } from '../lib/trainer/trainerSequence';
 import { buildTrainerTransport } from '../lib/trainer/trainerTransport';
+import { defineStoredObject } from './persistence/defineStoredField';
 
 export const practiceSlice = createSlice({
   name: 'practice',
@@ -9,14 +10,25 @@ export const practiceSlice = createSlice({
   reducers: {
     /** The payload holds the changed EngineConfig fields. */
     practiceChanged: (config, { payload }) => Object.assign(config, payload),
-    /** The payload is a whole EngineConfig, from a preset, a lesson or storage. */
+    /** The payload is the stored EngineConfig. */
     practiceLoaded: (config, { payload }) => payload,
+    /** The payload is the `{ config, trainer }` of a preset, a lesson or an undo. */
+    practiceSetupReplaced: (config, { payload }) => payload.config,
   },
 });
 
-export const { practiceChanged, practiceLoaded } = practiceSlice.actions;
+export const { practiceChanged, practiceLoaded, practiceSetupReplaced } = practiceSlice.actions;
 
 export const selectPracticeConfig = (state) => state.practice;
+export const selectPracticeSetup = ({ practice, trainer }) => ({ config: practice, trainer });
+
+export const practiceStoredField = defineStoredObject({
+  key: 'drafts',
+  field: 'practice',
+  schema: engineConfigSchema,
+  selectValue: selectPracticeConfig,
+  createLoadedAction: practiceLoaded,
+});
 
 // Tempo, sound and drone are not inputs: a new sequence would restart the Trainer.
 export const selectPracticeSequence = createSelector(

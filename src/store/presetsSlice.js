@@ -3,6 +3,7 @@ import { namedRecordSchema } from '../lib/namedRecords';
 import { trainerOptionsSchema } from '../lib/trainer/trainerOptions';
 import { i18n } from '../locales/i18n';
 import { createRecordLibrary } from './createRecordLibrary';
+import { selectPracticeSetup } from './practiceSlice';
 import { replacePracticeSetup } from './replacePracticeSetup';
 
 export const presetLibrary = createRecordLibrary({
@@ -14,10 +15,8 @@ export const presetLibrary = createRecordLibrary({
 });
 
 /** Saves the Practice setup with its Trainer options, and returns the preset. */
-export const savePreset = (id, name) => (dispatch, getState) => {
-  const { practice, trainer } = getState();
-  return dispatch(presetLibrary.saveRecord({ id, name, config: practice, trainer }));
-};
+export const savePreset = (id, name) => (dispatch, getState) =>
+  dispatch(presetLibrary.saveRecord({ id, name, ...selectPracticeSetup(getState()) }));
 
 /** Replaces the Practice setup with `preset`. Undo restores the previous setup. */
 export function loadPreset(preset) {

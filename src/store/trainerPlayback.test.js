@@ -1,5 +1,6 @@
+import { waitForPendingPromises } from '../../test/createTestStore';
 import { startPractice } from '../../test/startPractice';
-import { selectPlaybackStatus, selectPracticeTempo } from './playbackSlice';
+import { playbackStopped, selectPlaybackStatus, selectPracticeTempo } from './playbackSlice';
 import { practiceChanged } from './practiceSlice';
 import { trainerOptionChanged } from './trainerSlice';
 
@@ -125,6 +126,26 @@ describe('tempo ramp', () => {
     device.advanceClock(1);
 
     expect(audioEngine.getPlayhead().tempoBpm).toBe(60);
+  });
+
+  test('turning it off stores the tempo reached in the setup', async () => {
+    const { store, device } = await startPractice({ trainer: { tempoRamp: RAMP } });
+    device.advanceClock(9);
+
+    store.dispatch(trainerOptionChanged({ name: 'tempoRamp', changes: { isOn: false } }));
+    await waitForPendingPromises();
+
+    expect(store.getState().practice.tempoBpm).toBe(80);
+  });
+
+  test('stopping returns to the starting tempo', async () => {
+    const { store, device } = await startPractice({ trainer: { tempoRamp: RAMP } });
+    device.advanceClock(9);
+
+    store.dispatch(playbackStopped());
+    await waitForPendingPromises();
+
+    expect(selectPracticeTempo(store.getState())).toBe(60);
   });
 
   test('turning the timer on keeps the tempo reached', async () => {
