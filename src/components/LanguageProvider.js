@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { LanguageContext } from '../hooks/useLanguage';
-import { findDeviceLanguage } from '../lib/settings';
+import { findDeviceLanguage } from '../lib/languages';
 import { i18n } from '../locales/i18n';
 
 /** Applies the language chosen in Settings, or else the device's, to text and fonts. */

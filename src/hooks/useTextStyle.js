@@ -1,6 +1,6 @@
 import { TYPEFACES } from '../constants/fonts';
 import { typography } from '../constants/theme';
-import { findScriptLanguage } from '../lib/settings';
+import { findScriptLanguage } from '../lib/languages';
 import { useLanguage } from './useLanguage';
 
 /**

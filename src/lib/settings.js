@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { MAX_VOLUME } from '../constants/limits';
 import { DRONE_PITCHES } from '../constants/music';
+import { LANGUAGES } from './languages';
 
 export const HAND_SIZES = ['s', 'm', 'l'];
-export const LANGUAGES = ['en', 'ta', 'hi'];
 /** The screens that Resume can return to. */
 export const RESUMABLE_ROUTE_NAMES = ['Practice', 'LessonPlayer'];
 
@@ -59,19 +59,3 @@ export const DEFAULT_SETTINGS = {
   language: null,
   lastScreen: null,
 };
-
-/** Returns the first supported language among the device's `locales`, or English. */
-export function findDeviceLanguage(locales) {
-  const languageCodes = locales.map((locale) => locale.languageCode);
-  return languageCodes.find((code) => LANGUAGES.includes(code)) ?? 'en';
-}
-
-/**
- * Returns `ta` if `text` has Tamil letters, `hi` if it has Devanagari, `en` if it has
- * transliteration letters such as "ṭ", and otherwise null.
- */
-export function findScriptLanguage(text) {
-  if (/[\u0B80-\u0BFF]/.test(text)) return 'ta';
-  if (/[\u0900-\u097F]/.test(text)) return 'hi';
-  return /[\u1E00-\u1EFF]/.test(text) ? 'en' : null;
-}

@@ -10,7 +10,7 @@ import { LanguageContext } from '../hooks/useLanguage';
 import { formatDate } from '../lib/dates';
 import { formatTiles } from '../lib/phrase/text/tileNotation';
 import { createTile } from '../lib/phrase/tiles';
-import { LANGUAGES } from '../lib/settings';
+import { LANGUAGES } from '../lib/languages';
 
 // The strings of the parser describe its input and are not drawn.
 const PARSER_DIRECTORY = path.join('lib', 'phrase', 'text');

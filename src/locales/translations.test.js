@@ -1,6 +1,6 @@
 import { getMessages, PLURAL_SUFFIX } from '../../test/locales';
 import { formatSyllables } from '../lib/labels';
-import { LANGUAGES } from '../lib/settings';
+import { LANGUAGES } from '../lib/languages';
 import { i18n } from './i18n';
 
 const PLACEHOLDER = /{{.+?}}/g;

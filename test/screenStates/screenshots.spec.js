@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../../src/lib/settings';
+import { LANGUAGES } from '../../src/lib/languages';
 import { emulatePhone, PHONES } from '../e2e/browser';
 import { expect, test } from '../e2e/fixtures';
 import { emulateTextScale, listTextLayoutFaults } from '../e2e/textLayout';

@@ -6,7 +6,7 @@ import { MenuRow } from '../../components/MenuRow';
 import { OptionRow } from '../../components/pickers/OptionRow';
 import { spacing } from '../../constants/theme';
 import { LanguageContext, useLanguage } from '../../hooks/useLanguage';
-import { LANGUAGES } from '../../lib/settings';
+import { LANGUAGES } from '../../lib/languages';
 import { useSetting } from './useSetting';
 
 // Never translated, so that each reader finds their language whichever one is set.

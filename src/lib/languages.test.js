@@ -1,4 +1,4 @@
-import { findDeviceLanguage, findScriptLanguage } from './settings';
+import { findDeviceLanguage, findScriptLanguage } from './languages';
 
 test.each([
   [['ml', 'ta', 'en'], 'ta'],
