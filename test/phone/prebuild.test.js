@@ -61,6 +61,16 @@ async function listPermissions(buildType) {
   return [...declaredNames].filter((name) => !removedNames.includes(name)).sort();
 }
 
+function listAndroidLibrarySources() {
+  return findAndroidLibraryDirectories()
+    .map((directory) => path.join(directory, 'src/main'))
+    .filter((directory) => fs.existsSync(directory))
+    .flatMap((directory) =>
+      fs.readdirSync(directory, { recursive: true }).map((file) => path.join(directory, file)),
+    )
+    .filter((sourcePath) => /\.(java|kt)$/.test(sourcePath));
+}
+
 beforeAll(() => {
   for (const input of PREBUILD_INPUTS) {
     fs.cpSync(path.join(PROJECT_ROOT, input), path.join(projectCopy, input), { recursive: true });
@@ -83,6 +93,31 @@ describe('the Android project', () => {
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.VIBRATE',
+    ]);
+  });
+
+  test.each(['permission', 'uses-permission'])(
+    'removes the <%s> element of AndroidX Core from a release',
+    async (elementName) => {
+      const manifestPath = path.join(androidAppDirectory, 'src/release/AndroidManifest.xml');
+
+      const { manifest } = await XML.readXMLAsync({ path: manifestPath });
+
+      expect(manifest[elementName].map(({ $ }) => $)).toContainEqual({
+        'android:name': '${applicationId}.DYNAMIC_RECEIVER_NOT_EXPORTED_PERMISSION',
+        'tools:node': 'remove',
+      });
+    },
+  );
+
+  test('registers receivers only in files that do not need the permission of AndroidX Core', () => {
+    const callerPaths = listAndroidLibrarySources().filter((sourcePath) =>
+      /\bregisterReceiver\(/.test(fs.readFileSync(sourcePath, 'utf8')),
+    );
+
+    expect(callerPaths.map((callerPath) => path.basename(callerPath)).sort()).toEqual([
+      'AudioFocus.kt',
+      'DevSupportManagerBase.kt',
     ]);
   });
 
