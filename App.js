@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
+import { FontScaleProvider } from './src/components/FontScaleProvider';
 import { ICON_FONT_FILES } from './src/components/Icon';
 import { LanguageProvider } from './src/components/LanguageProvider';
 import { OverlayHost } from './src/components/OverlayHost';
@@ -35,8 +36,8 @@ function AppContent() {
 
 /**
  * Returns the root component for `services`: `{ audioEngine, storage, haptics, keepAwake, share,
- * backHandler }`. The store outlives the component, because Android can mount it again in a new
- * Activity while the sound plays on.
+ * backHandler, dimensions }`. The store outlives the component, because Android can mount it again
+ * in a new Activity while the sound plays on.
  */
 export function createApp(services) {
   const store = createAppStore(services);
@@ -48,7 +49,9 @@ export function createApp(services) {
             <SafeAreaProvider>
               <LanguageProvider>
                 <StatusBar style="light" />
-                <AppContent />
+                <FontScaleProvider>
+                  <AppContent />
+                </FontScaleProvider>
               </LanguageProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

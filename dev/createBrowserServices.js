@@ -1,9 +1,17 @@
 /**
  * Returns browser stand-ins for the phone's services, and a `log` of what the app asked of them.
- * Escape is the back button, and shared text goes to the clipboard.
+ * Escape is the back button, shared text goes to the clipboard, and `setFontScale` is the phone's
+ * text size setting.
  */
 export function createBrowserServices() {
   const log = { hapticCount: 0, isKeptAwake: false, sharedTexts: [] };
+  const dimensionListeners = new Set();
+  let fontScale = 1;
+
+  function setFontScale(scale) {
+    fontScale = scale;
+    dimensionListeners.forEach((listener) => listener());
+  }
 
   const services = {
     haptics: {
@@ -26,6 +34,13 @@ export function createBrowserServices() {
         await navigator.clipboard.writeText(message);
       },
     },
+    dimensions: {
+      get: () => ({ fontScale }),
+      addEventListener(eventName, listener) {
+        dimensionListeners.add(listener);
+        return { remove: () => dimensionListeners.delete(listener) };
+      },
+    },
     backHandler: {
       addEventListener(eventName, listener) {
         const handleKeyUp = (event) => event.key === 'Escape' && listener();
@@ -34,5 +49,5 @@ export function createBrowserServices() {
       },
     },
   };
-  return { services, log };
+  return { services, log, setFontScale };
 }

@@ -20,7 +20,7 @@ async function startPreview() {
   const App = createApp({ audioEngine, storage: AsyncStorage, ...browser.services });
 
   // The console and the end-to-end tests control and inspect the stand-ins through this global.
-  window.preview = { audioEngine, device, log: browser.log };
+  window.preview = { audioEngine, device, log: browser.log, setFontScale: browser.setFontScale };
 
   emulateScrollLock();
   registerRootComponent(() => (

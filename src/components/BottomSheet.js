@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AccessibilityInfo,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -36,6 +37,10 @@ function SheetPanel({ isVisible, title, footer, onClose, onMountChange, children
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
   useModalOverlay();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   useEffect(() => {
     openProgress.value = isVisible
@@ -73,6 +78,7 @@ function SheetPanel({ isVisible, title, footer, onClose, onMountChange, children
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={styles.overlay}

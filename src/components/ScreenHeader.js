@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   },
   tabHeader: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   tabTitle: { flexGrow: 1 },
-  stackTitle: { flex: 1, minWidth: '45%' },
+  stackTitle: { flex: 1, minWidth: 120 },
   // As wide as the actions, to centre the title, while the title has room.
   backArea: { flexDirection: 'row', flexShrink: 1, minWidth: MIN_TARGET_SIZE },
   stackActions: { minWidth: MIN_TARGET_SIZE },

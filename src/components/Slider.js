@@ -47,6 +47,7 @@ export function Slider({
   };
   const dragGesture = Gesture.Pan()
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onStart(() => {
       isDragging.value = true;
     })
@@ -81,6 +82,8 @@ export function Slider({
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepValue}
+        // Without a handler, VoiceOver's double tap would seek to the middle of the track.
+        onAccessibilityTap={() => {}}
         onLayout={onLayout}
         style={[styles.slider, style]}
       >

@@ -25,15 +25,17 @@ export function StepperRow({
       <View style={styles.stepper}>
         <IconButton
           icon="remove"
+          accessibilityValue={{ text: valueText }}
           label={t('common.decrease', { name: title })}
           isDisabled={value <= min}
           onPress={() => changeValue(-step)}
         />
-        <AppText variant="value" align="center" aria-live="polite" isTabular style={styles.value}>
+        <AppText variant="value" align="center" isTabular style={styles.value}>
           {valueText}
         </AppText>
         <IconButton
           icon="add"
+          accessibilityValue={{ text: valueText }}
           label={t('common.increase', { name: title })}
           isDisabled={value >= max}
           onPress={() => changeValue(step)}

@@ -23,6 +23,7 @@ export const colors = {
   captionText: '#8A94A8',
   actionFill: MARIGOLD,
   actionTint: applyOpacity(MARIGOLD, 0.15),
+  textSelection: applyOpacity(MARIGOLD, 0.6),
   actionText: '#1B1405',
   phraseHighlight: TEAL,
   phraseTint: applyOpacity(TEAL, 0.15),

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { PressableControl } from '../components/PressableControl';
 import { colors } from '../constants/theme';
 
 const TAB_ICONS = { Home: 'home', Practice: 'hand-right', Explorer: 'grid', Settings: 'options' };
+// iOS has no trait for the tab role, and would read a tab as plain text.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <PressableControl
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

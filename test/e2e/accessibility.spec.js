@@ -1,10 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { MIN_TARGET_SIZE } from '../../src/constants/theme';
-import { openScreenState, SCREEN_STATES } from '../screenStates';
+import { openScreenState, SCREEN_STATES, waitForAnimations } from '../screenStates';
 import { advanceClock, getButton } from './app';
 import { PHONES } from './browser';
 import { expect, test } from './fixtures';
-import { emulateTextScale, listTextLayoutFaults } from './textLayout';
+import { setFontScale, listTextLayoutFaults } from './textLayout';
 
 async function listSeriousFindings(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -75,7 +75,8 @@ test.describe('at 200% text size on the smallest phone', () => {
   test.beforeEach(async ({ page }) => {
     await openScreenState(page, 'practice-densest', 'en');
     await getButton(page, 'Stop').tap();
-    await emulateTextScale(page, 2);
+    await setFontScale(page, 2);
+    await waitForAnimations(page);
   });
 
   test('240 stays whole', async ({ page }) => {

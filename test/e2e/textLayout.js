@@ -1,24 +1,5 @@
-/**
- * Scales the text now on `page` as a phone's text size setting does. The browser preview ignores
- * `maxFontSizeMultiplier` and `allowFontScaling`, so they are read from the Text component's props.
- */
-export function emulateTextScale(page, textScale) {
-  return page.evaluate((systemScale) => {
-    const getTextProps = (element) => {
-      let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-      while (fiber && !['Text', 'TextInput'].includes(fiber.type?.displayName))
-        fiber = fiber.return;
-      return fiber.memoizedProps;
-    };
-    for (const element of document.querySelectorAll('[style*="font-size"]')) {
-      const { allowFontScaling = true, maxFontSizeMultiplier = systemScale } =
-        getTextProps(element);
-      const scale = allowFontScaling ? Math.min(systemScale, maxFontSizeMultiplier) : 1;
-      for (const property of ['fontSize', 'lineHeight']) {
-        element.style[property] &&= `${parseFloat(element.style[property]) * scale}px`;
-      }
-    }
-  }, textScale);
+export function setFontScale(page, fontScale) {
+  return page.evaluate((scale) => window.preview.setFontScale(scale), fontScale);
 }
 
 /** Returns a description of each text on `page` that is truncated, broken inside a word or partly off screen. */

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '../../src/lib/languages';
 import { emulatePhone, PHONES } from '../e2e/browser';
 import { expect, test } from '../e2e/fixtures';
-import { emulateTextScale, listTextLayoutFaults } from '../e2e/textLayout';
+import { setFontScale, listTextLayoutFaults } from '../e2e/textLayout';
 import { openScreenState, SCREEN_STATES, waitForAnimations } from '.';
 
 // Each state opens on the smallest phone, so that its scroll positions hold on the larger ones.
@@ -27,7 +27,7 @@ for (const language of LANGUAGES) {
           await captureScreen(page, `${language}/${size}/${stateName}`);
         }
 
-        await emulateTextScale(page, 2);
+        await setFontScale(page, 2);
         await waitForAnimations(page);
         await captureScreen(page, `${language}/large-text/${stateName}`);
       });

@@ -9,6 +9,7 @@ export function PulseSyllable({ text, color, isBold }) {
       weight={isBold ? 'bold' : 'regular'}
       color={color}
       align="center"
+      numberOfLines={1}
       style={styles.syllable}
     >
       {text}

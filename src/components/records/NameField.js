@@ -46,6 +46,7 @@ export function NameField({ text, errorText, hintText, onChangeText, onSubmit })
           keyboardAppearance="dark"
           maxFontSizeMultiplier={typography.body.maxScale}
           cursorColor={colors.actionFill}
+          selectionColor={colors.textSelection}
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={onSubmit}

@@ -26,13 +26,15 @@ export function Toast({ toast, isHidden }) {
   const entryProgress = useSharedValue(0);
   const remainingFraction = useSharedValue(1);
 
+  const announcement = isUndoable(toast) ? `${message}. ${t('storage.toasts.undo')}` : message;
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(announcement);
     entryProgress.value = withTiming(1, ENTRY_TIMING);
     remainingFraction.value = withTiming(0, COUNTDOWN_TIMING);
     const timeoutId = setTimeout(() => dispatch(toastDismissed(id)), UNDO_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
-  }, [dispatch, entryProgress, id, message, remainingFraction]);
+  }, [dispatch, entryProgress, id, announcement, remainingFraction]);
 
   const entryStyle = useAnimatedStyle(() => ({
     opacity: entryProgress.value,

@@ -10,6 +10,7 @@ import { TapTempoButton, TempoReadout, TempoSlider } from './TempoControls';
 /** The pinned tempo controls and Play button. Notices and `children` go above them, so Play never moves. */
 export function TransportBar({ source, tempoBpm, onTempoChange, isPlayDisabled, children }) {
   const { t } = useTranslation();
+  const accessibilityValue = { text: t('playback.tempoValue', { tempoBpm }) };
   return (
     <View style={styles.bar}>
       {children}
@@ -19,6 +20,7 @@ export function TransportBar({ source, tempoBpm, onTempoChange, isPlayDisabled, 
           <View style={styles.tempoButtons}>
             <IconButton
               icon="remove"
+              accessibilityValue={accessibilityValue}
               label={t('playback.slower')}
               isDisabled={tempoBpm <= MIN_TEMPO_BPM}
               onPress={() => onTempoChange(tempoBpm - 1)}
@@ -26,6 +28,7 @@ export function TransportBar({ source, tempoBpm, onTempoChange, isPlayDisabled, 
             <TempoReadout tempoBpm={tempoBpm} />
             <IconButton
               icon="add"
+              accessibilityValue={accessibilityValue}
               label={t('playback.faster')}
               isDisabled={tempoBpm >= MAX_TEMPO_BPM}
               onPress={() => onTempoChange(tempoBpm + 1)}

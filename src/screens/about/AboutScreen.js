@@ -1,16 +1,18 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import appConfig from '../../../app.json';
-import appIcon from '../../../assets/icon.png';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
-import { colors, radii, spacing } from '../../constants/theme';
+import { Hand } from '../../components/hand/Hand';
+import { colors, handHeights, spacing } from '../../constants/theme';
 import { AboutRow } from './AboutRow';
 import { LicenseLink } from './LicenseLink';
+
+const LOGO_GESTURES = ['clap'];
 
 // The text of a row is under `settings.about.<section name>.<row name>`.
 const SECTIONS = [
@@ -42,7 +44,7 @@ export function AboutScreen() {
     <Screen header={<StackHeader title={t('settings.about.title')} />}>
       <ScreenScrollView>
         <View style={styles.identity}>
-          <Image aria-hidden source={appIcon} style={styles.icon} />
+          <Hand gestures={LOGO_GESTURES} height={handHeights.s} />
           <AppText variant="title">{t('common.appName')}</AppText>
           <AppText variant="secondary" color={colors.captionText}>
             {t('settings.about.version', { version: appConfig.expo.version })}
@@ -76,6 +78,5 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: spacing.sm },
-  icon: { width: 80, height: 80, marginBottom: spacing.md, borderRadius: radii.card },
   description: { maxWidth: 280, marginTop: spacing.sm },
 });

@@ -12,6 +12,7 @@ import { LandingNotice } from '../../components/phrase/LandingNotice';
 import { PhraseSummary } from '../../components/phrase/PhraseSummary';
 import { PositionLabel } from '../../components/recitation/PositionLabel';
 import { colors, handHeights, radii, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePlayback } from '../../hooks/usePlayback';
 import { selectDraftRhythm } from '../../store/explorerSelectors';
@@ -53,7 +54,8 @@ export const PhraseCard = memo(function PhraseCard({ onOpenSheet, onTilePress })
   const handSize = useSelector((state) => state.settings.handSize);
   const { isActive } = usePlayback('explorer');
   const { playhead, tala, cycleIndex, audibleTileKey, cursorBeats } = usePhrasePlayhead(isActive);
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
+  const fontScale = useFontScale();
   const handScale = Math.min(1, windowHeight / FULL_HAND_WINDOW_HEIGHT);
   const isEmpty = phrase.items.length === 0;
 

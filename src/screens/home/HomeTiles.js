@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, jatiColors, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { formatTalaName, joinLabels } from '../../lib/labels';
 import { LESSONS } from '../../lib/lessons/lessons';
 import { selectPhraseCount } from '../../store/phrasesSlice';
@@ -78,7 +79,7 @@ function SettingsTile() {
 }
 
 export function HomeTiles() {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const halfTileStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_HALF_TILE_WIDTH * fontScale };
   return (
     <>

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { GestureDots } from '../../components/GestureDots';
 import { Hand } from '../../components/hand/Hand';
 import { applyOpacity, colors, handHeights, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { formatSyllable, formatSyllables } from '../../lib/labels';
 import { getTala } from '../../lib/talas';
 
@@ -33,7 +34,8 @@ function SyllableLine({ syllables: [accentedSyllable, ...otherSyllables] }) {
 
 /** Home's large card: a lesson or Practice setup in the tala `talaId`, with one button. */
 export function SetupCard({ caption, title, detail, talaId, syllables, buttonTitle, onPress }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
   return (
     <Card testID="resume-card" style={styles.card}>

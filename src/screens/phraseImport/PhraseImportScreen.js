@@ -98,6 +98,7 @@ export function PhraseImportScreen() {
               smartInsertDelete={false}
               keyboardAppearance="dark"
               cursorColor={colors.actionFill}
+              selectionColor={colors.textSelection}
               maxFontSizeMultiplier={typography.body.maxScale}
               placeholder={EXAMPLE_TEXT}
               placeholderTextColor={colors.captionText}

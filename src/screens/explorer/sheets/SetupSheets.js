@@ -12,7 +12,7 @@ import { PickerField } from '../../../components/pickers/PickerField';
 import { SoundControl, SpeedControl } from '../../../components/pickers/RecitationControls';
 import { TalaOptions } from '../../../components/pickers/TalaOptions';
 import { colors, spacing } from '../../../constants/theme';
-import { formatNadaiName, formatTalaName, joinLabels } from '../../../lib/labels';
+import { formatNadaiName, formatTalaName } from '../../../lib/labels';
 import { REPEAT_COUNTS } from '../../../lib/phrase/phrase';
 import { isAnchoredToCycle } from '../../../lib/phrase/timing';
 import { getTala } from '../../../lib/talas';
@@ -38,12 +38,14 @@ function SetupControls({ onOpenSheet }) {
       <View style={styles.fields}>
         <PickerField
           title={t('music.tala')}
-          value={joinLabels(formatTalaName(t, draft.talaId), getTala(draft).beats)}
+          value={formatTalaName(t, draft.talaId)}
+          count={getTala(draft).beats}
           onPress={() => onOpenSheet('tala')}
         />
         <PickerField
           title={t('music.nadai')}
-          value={joinLabels(formatNadaiName(t, draft.nadai), draft.nadai)}
+          value={formatNadaiName(t, draft.nadai)}
+          count={draft.nadai}
           onPress={() => onOpenSheet('nadai')}
         />
       </View>

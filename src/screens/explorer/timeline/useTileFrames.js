@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../../hooks/useFontScale';
 
 /**
  * Keeps the shared value `frames` equal to the frame of each of `tiles`, within the view that takes
@@ -8,7 +8,7 @@ import { useWindowDimensions } from 'react-native';
  */
 export function useTileFrames(frames, tiles, tileWaits) {
   const { language } = useTranslation().i18n;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [containerWidth, setContainerWidth] = useState(0);
   const containerRef = useRef(null);
   const viewsByKey = useRef(new Map());
