@@ -15,6 +15,9 @@ const VARIANTS = {
   },
 };
 
+// Notices are pinned outside the scrolling content, which must keep some room.
+const MAX_TEXT_SCALE = 1.4;
+
 /** A tinted message, announced to screen readers, with an optional `action` of `{ title, onPress }`. */
 export function Notice({ variant, icon = VARIANTS[variant].icon, title, detail, action, style }) {
   const { color, backgroundColor } = VARIANTS[variant];
@@ -27,11 +30,15 @@ export function Notice({ variant, icon = VARIANTS[variant].icon, title, detail, 
     <View style={[styles.notice, !action && styles.withoutAction, { backgroundColor }, style]}>
       <Icon name={icon} color={color} />
       <View style={styles.text}>
-        <AppText variant="control" color={color}>
+        <AppText variant="control" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {title}
         </AppText>
         {detail && (
-          <AppText variant="secondary" color={colors.bodyText}>
+          <AppText
+            variant="secondary"
+            color={colors.bodyText}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {detail}
           </AppText>
         )}

@@ -18,7 +18,7 @@ function calculateLayout(tala, width) {
   return {
     pages,
     cellWidth,
-    cellPositions: listCellPositions(pages, cellWidth),
+    cellPositions: listCellPositions(pages, columnCount, cellWidth),
     height: pages[0].length * ROW_HEIGHT,
   };
 }

@@ -19,13 +19,13 @@ export function getPulseMetrics(cellWidth, pulsesPerBeat) {
   return { pulseWidth, markWidth, hasSyllables };
 }
 
-/** Returns the `{ pageIndex, left, top }` of each beat of `pages`, in beat order. */
-export function listCellPositions(pages, cellWidth) {
+/** Returns the `{ pageIndex, left, top }` of each beat of `pages`, in beat order. Short rows are centred. */
+export function listCellPositions(pages, columnCount, cellWidth) {
   return pages.flatMap((rows, pageIndex) =>
     rows.flatMap((beatIndexes, rowIndex) =>
       beatIndexes.map((_, columnIndex) => ({
         pageIndex,
-        left: columnIndex * (cellWidth + CELL_GAP),
+        left: (columnIndex + (columnCount - beatIndexes.length) / 2) * (cellWidth + CELL_GAP),
         top: rowIndex * ROW_HEIGHT,
       })),
     ),

@@ -5,6 +5,9 @@ import { colors } from '../../constants/theme';
 import { formatSyllable, formatSyllables } from '../../lib/labels';
 import { AppText } from '../AppText';
 
+/** A longer phrase is set in two balanced rows. */
+export const MAX_ROW_SYLLABLES = 8;
+
 function SyllableHighlight({ index, stepIndex, children }) {
   const highlightStyle = useAnimatedStyle(() => ({ opacity: stepIndex.value === index ? 1 : 0 }));
   return <Animated.View style={[styles.highlight, highlightStyle]}>{children}</Animated.View>;
@@ -28,37 +31,37 @@ export function PhraseLine({
   const { t } = useTranslation();
   const stepIndex = useDerivedValue(() => playhead?.value?.stepIndex ?? -1);
   const textProps = { variant, maxFontSizeMultiplier: 1.3 };
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={formatSyllables(t, syllables.slice(0, audibleCount))}
-      style={styles.line}
-    >
-      {syllables.map((syllable, index) => (
-        <View key={index}>
-          <AppText
-            {...textProps}
-            weight={index < audibleCount ? undefined : 'regular'}
-            color={getSyllableColor(index, audibleCount)}
-          >
+  const breakIndex = syllables.length > MAX_ROW_SYLLABLES ? Math.floor(syllables.length / 2) : 0;
+
+  const syllableViews = syllables.map((syllable, index) => (
+    <View key={index}>
+      <AppText
+        {...textProps}
+        weight={index < audibleCount ? undefined : 'regular'}
+        color={getSyllableColor(index, audibleCount)}
+      >
+        {formatSyllable(t, syllable)}
+      </AppText>
+      {playhead && index < audibleCount && (
+        <SyllableHighlight index={index} stepIndex={stepIndex}>
+          <AppText {...textProps} color={colors.actionFill}>
             {formatSyllable(t, syllable)}
           </AppText>
-          {playhead && index < audibleCount && (
-            <SyllableHighlight index={index} stepIndex={stepIndex}>
-              <AppText {...textProps} color={colors.actionFill}>
-                {formatSyllable(t, syllable)}
-              </AppText>
-            </SyllableHighlight>
-          )}
-        </View>
-      ))}
+        </SyllableHighlight>
+      )}
+    </View>
+  ));
+
+  return (
+    <View accessible role="img" aria-label={formatSyllables(t, syllables.slice(0, audibleCount))}>
+      <View style={styles.row}>{syllableViews.slice(0, breakIndex)}</View>
+      <View style={styles.row}>{syllableViews.slice(breakIndex)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 7 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 7 },
   // Wider than the text that it covers, so that rounding never wraps the copy.
   highlight: {
     position: 'absolute',

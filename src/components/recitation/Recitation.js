@@ -3,10 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { typography } from '../../constants/theme';
 import { CurrentSyllable } from './CurrentSyllable';
-import { PhraseLine } from './PhraseLine';
-
-// Longer phrases take a smaller type size.
-const MAX_SHORT_PHRASE_LENGTH = 8;
+import { MAX_ROW_SYLLABLES, PhraseLine } from './PhraseLine';
 
 /**
  * The audible syllable above its phrase. When `isDense` (see isRecitationDense), or with reduced
@@ -14,7 +11,7 @@ const MAX_SHORT_PHRASE_LENGTH = 8;
  */
 export const Recitation = memo(function Recitation({ syllables, audibleCount, isDense, playhead }) {
   const isMotionReduced = useReducedMotion();
-  const isShort = syllables.length <= MAX_SHORT_PHRASE_LENGTH;
+  const isShort = syllables.length <= MAX_ROW_SYLLABLES;
 
   if (isDense || isMotionReduced) {
     return (
@@ -44,6 +41,8 @@ const styles = StyleSheet.create({
   recitation: {
     alignSelf: 'stretch',
     justifyContent: 'center',
+    // The syllable's line has room above for Tamil and Devanagari vowel signs.
+    marginTop: -4,
     minHeight: typography.syllable.lineHeight + typography.value.lineHeight,
   },
 });

@@ -6,9 +6,10 @@ import { LabelledHand } from '../../components/hand/LabelledHand';
 import { PositionLabel } from '../../components/recitation/PositionLabel';
 import { Recitation } from '../../components/recitation/Recitation';
 import { TurnIndicator } from '../../components/recitation/TurnIndicator';
-import { handHeights, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useAudibleCycle } from '../../hooks/useAudibleCycle';
 import { useCyclePulses } from '../../hooks/useCyclePulses';
+import { useHandHeight } from '../../hooks/useHandHeight';
 import { getCyclePhrase } from '../../lib/cyclePhrase';
 import { isRecitationDense } from '../../lib/engineConfig';
 import { hasRepeatTurns } from '../../lib/trainer/trainerSequence';
@@ -19,7 +20,7 @@ import { SequenceBadge } from './SequenceBadge';
 /** The hand, the recitation and the beat grid of the audible cycle. */
 export function PracticeDisplay({ playhead }) {
   const selectedSequence = useSelector(selectPracticeSequence);
-  const handSize = useSelector((state) => state.settings.handSize);
+  const handHeight = useHandHeight();
   const { sequence, cycleIndex, sequenceCycleIndex } = useAudibleCycle(selectedSequence, playhead);
   // The count-in shows the first cycle's pulses.
   const pulses = useCyclePulses(sequence, Math.max(0, sequenceCycleIndex));
@@ -30,11 +31,7 @@ export function PracticeDisplay({ playhead }) {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <LabelledHand
-          gestures={sequence.gestures}
-          playhead={playhead}
-          height={handHeights[handSize]}
-        />
+        <LabelledHand gestures={sequence.gestures} playhead={playhead} height={handHeight} />
         <View style={styles.recitation}>
           {hasRepeatTurns(sequence) && <TurnIndicator sequence={sequence} playhead={playhead} />}
           <PositionLabel
@@ -54,13 +51,13 @@ export function PracticeDisplay({ playhead }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm },
   summary: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: '4%',
+    gap: spacing.xs,
+    paddingLeft: '3%',
   },
   recitation: { flex: 1, alignItems: 'center' },
   badge: { maxWidth: '100%', paddingTop: spacing.xs },

@@ -1,15 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { NameSheet } from '../../components/records/NameSheet';
 import { colors } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { formatPresetSummary, suggestPresetName } from '../../lib/setupLabels';
 import { selectPracticeConfig } from '../../store/practiceSlice';
 import { presetLibrary, savePreset } from '../../store/presetsSlice';
+
+// A narrower header has room for only one button with text.
+const MIN_WIDE_HEADER_WIDTH = 350;
 
 function SavePresetSheet({ isVisible, onClose }) {
   const { t } = useTranslation();
@@ -37,6 +43,8 @@ export function PresetActions() {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isWide = useWindowDimensions().width / useFontScale() >= MIN_WIDE_HEADER_WIDTH;
+  const openPresets = () => openScreen('Presets');
   return (
     <>
       <Button
@@ -45,7 +53,11 @@ export function PresetActions() {
         title={t('presets.save')}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Button isCompact title={t('presets.title')} onPress={() => openScreen('Presets')} />
+      {isWide ? (
+        <Button isCompact title={t('presets.title')} onPress={openPresets} />
+      ) : (
+        <IconButton icon="bookmarks-outline" label={t('presets.title')} onPress={openPresets} />
+      )}
       <SavePresetSheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
