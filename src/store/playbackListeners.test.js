@@ -5,6 +5,7 @@ import {
   engineStatusRead,
   playbackRequested,
   playbackStopped,
+  selectActiveSource,
   selectPlaybackStatus,
 } from './playbackSlice';
 import { practiceChanged } from './practiceSlice';
@@ -109,6 +110,15 @@ test('a request after a failed load loads again and plays', async () => {
   await requestPlayback(store);
 
   expect(getStatus(store)).toBe('playing');
+});
+
+test('a request whose load fails again leaves no active source', async () => {
+  const { store, audioEngine } = await createStoreWithFailedLoad();
+  audioEngine.loadSamples.mockRejectedValueOnce(new Error('Out of memory'));
+
+  await requestPlayback(store);
+
+  expect(selectActiveSource(store.getState())).toBeNull();
 });
 
 test('a new nadai applies on the next beat', async () => {

@@ -31,6 +31,7 @@ export const playbackSlice = createSlice({
     },
     samplesFailed(playback) {
       playback.sampleStatus = 'failed';
+      leaveActiveStatus(playback, 'failed');
     },
     playbackRequested(playback, { payload: source }) {
       playback.status = 'starting';

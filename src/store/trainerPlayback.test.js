@@ -216,6 +216,16 @@ describe('timer', () => {
     });
   });
 
+  test('counts from when it is turned on while playing', async () => {
+    const { store, device, audioEngine } = await startPractice();
+    device.advanceClock(61);
+
+    store.dispatch(trainerOptionChanged({ name: 'timer', changes: { isOn: true, minutes: 1 } }));
+    device.advanceClock(10);
+
+    expect(audioEngine.getPlayhead().remainingSeconds).toBeCloseTo(50, 0);
+  });
+
   test('its end gives the completed status', async () => {
     const { store, device } = await startPractice({ trainer: { timer: { minutes: 1 } } });
 
