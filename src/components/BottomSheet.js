@@ -175,11 +175,11 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, paddingVertical: 9 },
   content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });

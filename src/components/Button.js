@@ -60,7 +60,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  regular: { minHeight: 48, paddingHorizontal: spacing.lg, borderRadius: radii.control },
+  regular: {
+    minHeight: 48,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
   compact: { paddingHorizontal: 14, borderRadius: radii.pill },
   title: { flexShrink: 1 },
 });

@@ -7,7 +7,10 @@ export function GestureDots({ tala }) {
   return (
     <View aria-hidden style={styles.angas}>
       {listAngaBeats(tala).map((beatIndexes, angaIndex) => (
-        <View key={angaIndex} style={[styles.anga, angaIndex > 0 && styles.dividedAnga]}>
+        <View
+          key={angaIndex}
+          style={[styles.anga, angaIndex < tala.angas.length - 1 && styles.dividedAnga]}
+        >
           {beatIndexes.map((beatIndex) => (
             <View key={beatIndex} style={[styles.dot, gestureStyles[tala.gestures[beatIndex]]]} />
           ))}
@@ -21,9 +24,9 @@ const styles = StyleSheet.create({
   angas: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
   anga: { height: 14, flexDirection: 'row', alignItems: 'center', gap: 3 },
   dividedAnga: {
-    paddingLeft: spacing.sm,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.inactiveFill,
+    paddingRight: spacing.sm,
+    borderRightWidth: 1,
+    borderRightColor: colors.inactiveFill,
   },
   dot: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.handFill },
 });

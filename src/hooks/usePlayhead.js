@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { selectPlayingSource } from '../store/playbackSlice';
@@ -11,7 +11,6 @@ import { useServices } from './useServices';
  */
 export function usePlayhead(source) {
   const { getPlayhead } = useServices().audioEngine;
-  const isFocused = useIsFocused();
   const isPlaying = useSelector((state) => selectPlayingSource(state) === source);
   const playhead = useSharedValue(null);
 
@@ -21,14 +20,16 @@ export function usePlayhead(source) {
   }, [getPlayhead, playhead]);
   const frameCallback = useFrameCallback(readPlayhead, false);
 
-  useEffect(() => {
-    if (!isFocused || !isPlaying) return undefined;
-    frameCallback.setActive(true);
-    return () => {
-      frameCallback.setActive(false);
-      playhead.value = null;
-    };
-  }, [frameCallback, isFocused, isPlaying, playhead]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPlaying) return undefined;
+      frameCallback.setActive(true);
+      return () => {
+        frameCallback.setActive(false);
+        playhead.value = null;
+      };
+    }, [frameCallback, isPlaying, playhead]),
+  );
 
   return playhead;
 }

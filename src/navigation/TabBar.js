@@ -4,6 +4,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { PressableControl } from '../components/PressableControl';
 import { colors } from '../constants/theme';
+import { useTabPreloading } from './useTabPreloading';
 
 const TAB_ICONS = { Home: 'home', Practice: 'hand-right', Explorer: 'grid', Settings: 'options' };
 // iOS has no trait for the tab role, and would read a tab as plain text.
@@ -11,6 +12,7 @@ const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  useTabPreloading(navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ name }, index) => {
