@@ -8,11 +8,15 @@ import { CELL_HEIGHT, CELL_PADDING, getPulseMetrics, PULSE_HEIGHT } from './grid
 
 // A narrower cell needs its whole width for the longest gesture name.
 const MIN_PADDED_WIDTH = 76;
+// A narrower cell cannot hold a finger's name beside a two-digit beat number.
+const MIN_FULL_HEADING_WIDTH = 72;
 
 /** One beat: its number, its gesture, and its `pulses` as syllables or ticks. */
 export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
   const { t } = useTranslation();
   const { markWidth, hasSyllables } = getPulseMetrics(width, pulses.length);
+  const isGestureHidden =
+    width < MIN_FULL_HEADING_WIDTH && beatIndex + 1 >= 10 && gesture.startsWith('finger');
 
   const renderSyllable = ({ pulseInBeat, syllable, isAccented }) => (
     <View
@@ -39,7 +43,7 @@ export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
     <View testID="beat" style={[styles.cell, { width, left: position.left, top: position.top }]}>
       <BeatHeading
         beatIndex={beatIndex}
-        gesture={gesture}
+        gesture={isGestureHidden ? null : gesture}
         style={[styles.heading, width >= MIN_PADDED_WIDTH && styles.paddedHeading]}
       />
       <View style={styles.pulses}>{pulses.map(hasSyllables ? renderSyllable : renderTick)}</View>

@@ -4,7 +4,7 @@ import { colors } from '../../constants/theme';
 import { getGestureColor } from '../../lib/gestureColor';
 import { AppText } from '../AppText';
 
-/** A beat's number and the name of its gesture, in a row. */
+/** A beat's number and the name of its `gesture`, unless that is null, in a row. */
 export function BeatHeading({ beatIndex, gesture, style }) {
   const { t } = useTranslation();
   return (
@@ -24,7 +24,7 @@ export function BeatHeading({ beatIndex, gesture, style }) {
         color={getGestureColor(gesture)}
         style={styles.gesture}
       >
-        {t(`music.gestures.${gesture}`)}
+        {gesture && t(`music.gestures.${gesture}`)}
       </AppText>
     </View>
   );

@@ -2,7 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../constants/limits';
-import { colors, typography } from '../../constants/theme';
+import { colors } from '../../constants/theme';
+import { LanguageContext } from '../../hooks/useLanguage';
 import { appendTap, calculateTapTempo } from '../../lib/tapTempo';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -13,9 +14,12 @@ export function TempoReadout({ tempoBpm }) {
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.readout}>
-      <AppText variant="tempo" isTabular style={styles.number}>
-        {tempoBpm}
-      </AppText>
+      {/* The digits are Latin in every language, and the Noto fonts need a taller line. */}
+      <LanguageContext value="en">
+        <AppText variant="tempo" isTabular>
+          {tempoBpm}
+        </AppText>
+      </LanguageContext>
       <AppText
         variant="label"
         color={colors.captionText}
@@ -74,7 +78,6 @@ export function TapTempoButton({ onChange }) {
 const styles = StyleSheet.create({
   // Wide enough for three digits, so that the buttons beside it never move.
   readout: { minWidth: 66, alignItems: 'center' },
-  number: { lineHeight: typography.tempo.lineHeight },
   unit: { marginTop: -3 },
   tapButton: { flexBasis: 56, flexShrink: 1, paddingHorizontal: 0 },
 });
