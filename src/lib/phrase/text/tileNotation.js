@@ -16,6 +16,28 @@ function isRunContinued([firstToken], token) {
   return token.type === 'word' && ['word', 'gap'].includes(firstToken.type);
 }
 
+/** True when the number `token` may state the length of the syllables before it, as in "takita (3)". */
+function isPossibleUnitCount(previousRun, token) {
+  const isNumber = token.type === 'jati' || token.type === 'rest';
+  if (!isNumber || !previousRun.some(({ type }) => type === 'word')) return false;
+  const { type, text, columnNumber } = previousRun.at(-1);
+  const isJoinedToWord = type === 'word' && columnNumber + text.length === token.columnNumber;
+  const units = previousRun.flatMap(readSpellings).length;
+  // In "takita - 3" the hyphen is punctuation.
+  return isJoinedToWord || token.number === units || (text === '-' && token.number === units - 1);
+}
+
+/** Returns a number that may be a list number or a unit count, which sources print beside syllables. */
+function findAmbiguousNumber(runs) {
+  if (runs.length < 2) return undefined;
+  const [firstRun, ...laterRuns] = runs;
+  const isListNumber = /^\d+\.$/.test(firstRun.map((token) => token.text).join(''));
+  if (isListNumber && laterRuns[0][0].type === 'word') return firstRun[0];
+  return laterRuns
+    .map(([token]) => token)
+    .find((token, previousIndex) => isPossibleUnitCount(runs[previousIndex], token));
+}
+
 /** Splits a line into runs of tokens, each one tile, one nadai change or one repeat. */
 function listTokenRuns(line) {
   const runs = [];
@@ -23,6 +45,8 @@ function listTokenRuns(line) {
     if (runs.length > 0 && isRunContinued(runs.at(-1), token)) runs.at(-1).push(token);
     else runs.push([token]);
   }
+  const ambiguousToken = findAmbiguousNumber(runs);
+  if (ambiguousToken) throw createTokenError('ambiguousNumber', ambiguousToken);
   return runs.filter(([firstToken]) => firstToken.type !== 'separator');
 }
 

@@ -24,6 +24,7 @@ test.each([
   'thakka dhimmi',
   'tā ka dī mi',
   '"ta ka di mi"',
+  '*ta ka di mi*',
   '\ufeff ta\u00a0ka\tdi \u200b mi\u3000',
   'ｔａ ｋａ ｄｉ ｍｉ',
   'தகதிமி',
@@ -92,6 +93,7 @@ test.each([
   'tam —-',
   'tam – – –',
   'tam___',
+  'तमऽऽऽ',
 ])('reads %j as a karvai of 4', (text) => {
   expect(normalizeText(text)).toBe('tam , , ,');
 });
@@ -107,8 +109,17 @@ test.each([
   '5 3',
   '5+3',
   '5-3',
+  '५ | ३',
 ])('reads %j as two tiles', (text) => {
   expect(normalizeText(text)).toBe('5 | 3');
+});
+
+test.each([
+  ['5 tam , , 5', '5 | tam , , | 5'],
+  ['ta ki ta (2)', '3 | (2)'],
+  ['ta ki ta | (3)', '3 | (3)'],
+])('reads the number in %j as a tile', (text, expectedText) => {
+  expect(normalizeText(text)).toBe(expectedText);
 });
 
 test('extends a numbered jati with the gaps after it', () => {

@@ -1,5 +1,7 @@
+import { transliterateDigits } from './transliterate';
+
 /** Pulses per gap mark. Keyboards turn "..." into an ellipsis and "--" into an em dash. */
-export const GAP_PULSES = { ',': 1, '.': 1, _: 1, ';': 2, '—': 2, '…': 3, '-': 1 };
+export const GAP_PULSES = { ',': 1, '.': 1, _: 1, ऽ: 1, ';': 2, '—': 2, '…': 3, '-': 1 };
 
 // The contents of regular expression character classes. GAP_MARKS ends in "-", so it goes last.
 const GAP_MARKS = Object.keys(GAP_PULSES).join('');
@@ -15,8 +17,8 @@ const TOKEN_PATTERNS = Object.entries({
   rest: /\(\s*(\d+)\s*\)/y,
   nadai: /@\s*(\d+)/y,
   repeat: /[x×*]\s*(\d+)/iy,
-  // A hyphen between two numbers or two words only joins them.
-  jati: /(\d+)(?:-(?=\d))?/y,
+  // A hyphen between two numbers or two words only joins them. A decimal is not a jati.
+  jati: /(\d+)(?!\.?\d)(?:-(?=\d))?/y,
   word: new RegExp(`${WORD_CHARACTER}+(?:-(?=${WORD_CHARACTER}))?`, 'y'),
   unknown: /\S+/y,
 });
@@ -37,7 +39,7 @@ function readToken(line, index) {
 
 /** Returns the `{ type, text, number, lineNumber, columnNumber }` tokens of a line of tiles. */
 export function tokenizeLine({ text, lineNumber }) {
-  const line = text.replace(HYPHEN_VARIANT, '-').replace(TAMIL_GI, 'gi');
+  const line = transliterateDigits(text).replace(HYPHEN_VARIANT, '-').replace(TAMIL_GI, 'gi');
   const tokens = [];
   let index = 0;
   while (index < line.length) {

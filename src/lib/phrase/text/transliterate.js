@@ -3,6 +3,7 @@
 const INDIC_LETTER = /[\u0900-\u0d7f]/g;
 const DEVANAGARI_START = 0x900;
 const BLOCK_SIZE = 0x80;
+const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 const CONSONANT_GROUPS = {
   k: 'कख',
@@ -41,6 +42,10 @@ function findLatinLetter(groups, character) {
 
 function convertToDevanagari(character) {
   return String.fromCharCode(DEVANAGARI_START + (character.charCodeAt(0) % BLOCK_SIZE));
+}
+
+export function transliterateDigits(text) {
+  return text.replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit));
 }
 
 /** Returns `word` with the Indic letters that konnakol uses in Latin script. */
