@@ -100,6 +100,15 @@ test('starts each pass of a loop from startOffsetPulses', async () => {
   expect(await renderAccentBeats({ text: '5', startOffsetPulses: 6 })).toEqual([1.5, 9.5]);
 });
 
+test.each([
+  ['3', [10, 18]],
+  ['@3 3 | @4 4', [10, 11, 18, 19]],
+])('loops %j from a startOffsetPulses in the second cycle', async (text, expectedBeats) => {
+  const phrase = { text, startOffsetPulses: 40 };
+
+  expect(await renderAccentBeats(phrase, { beatCount: 24 })).toEqual(expectedBeats);
+});
+
 test('loops a nadai change that runs across samam', async () => {
   const phrase = { text: '2 | @3 3 | 3', startOffsetPulses: 26 };
 

@@ -1,4 +1,4 @@
-import { sumNumbers } from '../numbers';
+import { calculateFlooredModulo, listIntegers, sumNumbers } from '../numbers';
 import { createSection, createSequence } from '../sequence';
 import { getTala } from '../talas';
 import { createGaps, getTileSteps } from './tiles';
@@ -76,10 +76,10 @@ function planLoop(phrase, schedule) {
   // Sections loop from samam, so the beats before the start also carry the end of the previous pass.
   return {
     closingSteps,
-    subdivisions: [
-      ...subdivisions.slice(loopBeatCount),
-      ...subdivisions.slice(startIndex, loopBeatCount),
-    ],
+    subdivisions: listIntegers(0, loopBeatCount).map(
+      (beatIndex) =>
+        subdivisions[startIndex + calculateFlooredModulo(beatIndex - startIndex, loopBeatCount)],
+    ),
   };
 }
 
@@ -106,7 +106,9 @@ export function buildPhraseSequence(phrase) {
     ? planLoop(phrase, schedule)
     : planLanding(schedule);
   const groups = listGroups(phrase, schedule, closingSteps);
-  const pulsesBeforeStartBeat = sumNumbers(subdivisions.slice(0, getBeatIndex(start)));
+  const pulsesBeforeStartBeat = sumNumbers(
+    listIntegers(0, getBeatIndex(start)).map((index) => subdivisions[index % subdivisions.length]),
+  );
   return createSequence(getTala(phrase), {
     items: phrase.items,
     groups,

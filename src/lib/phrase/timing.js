@@ -1,5 +1,5 @@
 import { countPulsesPerBeat } from '../engineConfig';
-import { sumNumbers } from '../numbers';
+import { calculateFlooredModulo, sumNumbers } from '../numbers';
 import { getTala } from '../talas';
 import { countRecitationsPerPass, getLandingGrid } from './phrase';
 
@@ -85,7 +85,7 @@ export function findLoopEntry(phrase, schedule) {
 
 /** Returns the pulses from `pulseCount` until the cycle is next at `targetPulseCount`; 0 if it is. */
 export function countPulsesUntil(pulseCount, targetPulseCount, pulsesPerCycle) {
-  return (((targetPulseCount - pulseCount) % pulsesPerCycle) + pulsesPerCycle) % pulsesPerCycle;
+  return calculateFlooredModulo(targetPulseCount - pulseCount, pulsesPerCycle);
 }
 
 /** Returns the silent pulses before each tile, the first time that it waits for a beat. */
