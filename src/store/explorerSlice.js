@@ -31,6 +31,12 @@ function editDraft(explorer, changes) {
   commitDraft(explorer, updatePhrase(draft, changes), undoFields);
 }
 
+function undoLastEdit(explorer) {
+  const { draft, undoStack } = original(explorer);
+  explorer.draft = { ...draft, ...undoStack.at(-1) };
+  explorer.undoStack = undoStack.slice(0, -1);
+}
+
 function getItems(explorer) {
   return original(explorer).draft.items;
 }
@@ -67,11 +73,7 @@ export const explorerSlice = createSlice({
     draftTempoChanged(explorer, { payload: tempoBpm }) {
       explorer.draft.tempoBpm = tempoBpm;
     },
-    editUndone(explorer) {
-      const { draft, undoStack } = original(explorer);
-      explorer.draft = { ...draft, ...undoStack.at(-1) };
-      explorer.undoStack = undoStack.slice(0, -1);
-    },
+    editUndone: undoLastEdit,
     /** Inserts copies of `tiles` at `index`, by default the end. Does nothing if they do not all fit. */
     tilesInserted(explorer, { payload: { tiles, index = getItems(explorer).length } }) {
       if (!hasRoomForTiles(explorer.draft, tiles.length)) return;
@@ -95,8 +97,11 @@ export const explorerSlice = createSlice({
     /** Does nothing if `editUndone` has already restored `tile`. */
     tileRestored(explorer, { payload: { tile, index } }) {
       const items = getItems(explorer);
-      if (items.some(({ key }) => key === tile.key) || !hasRoomForTiles({ items }, 1)) return;
-      editDraft(explorer, { items: insertTiles(items, index, [tile]) });
+      const isDeletedTile = ({ key }) => key === tile.key;
+      if (items.some(isDeletedTile) || !hasRoomForTiles({ items }, 1)) return;
+      // Deleting a nadai change rounds the eduppu, which inserting the tile would not reverse.
+      if (explorer.undoStack.at(-1)?.items.some(isDeletedTile)) undoLastEdit(explorer);
+      else editDraft(explorer, { items: insertTiles(items, index, [tile]) });
     },
     tihaiPreviewed(explorer, { payload: tihai }) {
       explorer.previewedTihai = tihai;
@@ -109,7 +114,6 @@ export const explorerSlice = createSlice({
 
 export const {
   draftEdited,
-  draftLoaded,
   draftReplaced,
   draftSaved,
   draftTempoChanged,
@@ -133,5 +137,5 @@ export const explorerStoredField = defineStoredObject({
   field: 'explorer',
   schema: draftSchema,
   selectValue: selectDraft,
-  createLoadedAction: draftLoaded,
+  createLoadedAction: explorerSlice.actions.draftLoaded,
 });

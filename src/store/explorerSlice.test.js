@@ -111,6 +111,17 @@ describe('undo', () => {
     expect(readTiles()).toBe('3 | 7');
   });
 
+  test('restores the eduppu with a deleted nadai change', async () => {
+    const { dispatch, getKey, getState, undoLatestToast } = await createExplorer('4 | @7 7', {
+      eduppuPulses: 3,
+    });
+    dispatch(deleteTile(getKey(1)));
+
+    undoLatestToast();
+
+    expect(selectDraft(getState()).eduppuPulses).toBe(3);
+  });
+
   test('restores a cleared draft with its start', async () => {
     const { dispatch, getState, undoLatestToast } = await createExplorer('5', {
       startOffsetPulses: 3,
