@@ -64,7 +64,7 @@ export function createRecordLibrary({ name: key, recordSchema }) {
     if (!record) return;
     dispatch(recordDeleted(id));
     const message = i18n.t('storage.records.deleted', { name: record.name });
-    dispatch(toastShown({ message, undoActions: [recordSaved(record)] }));
+    dispatch(toastShown({ message, undoAction: recordSaved(record) }));
   };
 
   return {

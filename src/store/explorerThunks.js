@@ -20,8 +20,8 @@ export const openPhrase =
     const previousState = getState();
     dispatch(draftReplaced({ ...createPhrase(phrase), name, recordId }));
     if (!selectHasUnsavedWork(previousState)) return;
-    const undoActions = [draftReplaced(selectDraft(previousState))];
-    dispatch(toastShown({ message: i18n.t('explorer.toasts.replaced'), undoActions }));
+    const undoAction = draftReplaced(selectDraft(previousState));
+    dispatch(toastShown({ message: i18n.t('explorer.toasts.replaced'), undoAction }));
   };
 
 /** Starts a new phrase from samam, with the same tala, nadai and playback settings. */
@@ -29,17 +29,17 @@ export const clearDraft = () => (dispatch, getState) => {
   const draft = selectDraft(getState());
   const phrase = createPhrase({ ...draft, items: [], startOffsetPulses: 0, eduppuPulses: 0 });
   dispatch(draftReplaced({ ...phrase, name: null, recordId: null }));
-  const undoActions = [draftReplaced(draft)];
-  dispatch(toastShown({ message: i18n.t('explorer.toasts.cleared'), undoActions }));
+  const undoAction = draftReplaced(draft);
+  dispatch(toastShown({ message: i18n.t('explorer.toasts.cleared'), undoAction }));
 };
 
 export const deleteTile = (key) => (dispatch, getState) => {
   const index = selectTileIndex(getState(), key);
   if (index < 0) return;
-  const undoActions = [tileRestored({ tile: selectDraft(getState()).items[index], index })];
+  const undoAction = tileRestored({ tile: selectDraft(getState()).items[index], index });
   dispatch(tileDeleted(key));
   const message = i18n.t('explorer.toasts.tileDeleted', { tileNumber: index + 1 });
-  dispatch(toastShown({ message, undoActions }));
+  dispatch(toastShown({ message, undoAction }));
 };
 
 export const shiftTile = (key, indexDifference) => (dispatch, getState) => {

@@ -5,7 +5,7 @@ import { toastShown } from './toastsSlice';
 export const replacePracticeSetup =
   ({ config, trainer }, message) =>
   (dispatch, getState) => {
-    const undoActions = [practiceSetupReplaced(selectPracticeSetup(getState()))];
+    const undoAction = practiceSetupReplaced(selectPracticeSetup(getState()));
     dispatch(practiceSetupReplaced({ config, trainer }));
-    dispatch(toastShown({ message, undoActions }));
+    dispatch(toastShown({ message, undoAction }));
   };

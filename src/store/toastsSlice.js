@@ -1,16 +1,16 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 
-export const isUndoable = (toast) => toast.undoActions.length > 0;
+export const isUndoable = (toast) => toast.undoAction !== null;
 
 export const toastsSlice = createSlice({
   name: 'toasts',
-  /** `{ id, message, undoActions }`, oldest first. */
+  /** `{ id, message, undoAction }`, oldest first. */
   initialState: [],
   reducers: {
-    /** Toasts with `undoActions` accumulate. Of the others, only the latest is kept. */
+    /** Toasts with an `undoAction` accumulate. Of the others, only the latest is kept. */
     toastShown: {
-      prepare: ({ message, undoActions = [] }) => ({
-        payload: { id: nanoid(), message, undoActions },
+      prepare: ({ message, undoAction = null }) => ({
+        payload: { id: nanoid(), message, undoAction },
       }),
       reducer: (toasts, { payload: toast }) =>
         isUndoable(toast) ? [...toasts, toast] : [...toasts.filter(isUndoable), toast],
@@ -21,9 +21,9 @@ export const toastsSlice = createSlice({
 
 export const { toastDismissed, toastShown } = toastsSlice.actions;
 
-/** Dispatches the `undoActions` of the toast `id`. Does nothing once the toast is dismissed. */
+/** Dispatches the `undoAction` of the toast `id`. Does nothing once the toast is dismissed. */
 export const undoToast = (id) => (dispatch, getState) => {
-  const undoActions = getState().toasts.find((toast) => toast.id === id)?.undoActions ?? [];
+  const undoAction = getState().toasts.find((toast) => toast.id === id)?.undoAction;
   dispatch(toastDismissed(id));
-  undoActions.forEach((action) => dispatch(action));
+  if (undoAction) dispatch(undoAction);
 };

@@ -24,9 +24,7 @@ function renderToastHost() {
 }
 
 function showUndoToast(store, message) {
-  act(() =>
-    store.dispatch(toastShown({ message, undoActions: [settingsChanged({ clickVol: 1 })] })),
-  );
+  act(() => store.dispatch(toastShown({ message, undoAction: settingsChanged({ clickVol: 1 }) })));
 }
 
 function advanceTime(durationMs) {

@@ -51,8 +51,8 @@ export function PhraseImportScreen() {
 
   const eraseText = () => {
     changeText('');
-    const undoActions = [importTextChanged(text)];
-    dispatch(toastShown({ message: t('explorer.toasts.textErased'), undoActions }));
+    const undoAction = importTextChanged(text);
+    dispatch(toastShown({ message: t('explorer.toasts.textErased'), undoAction }));
   };
 
   const fieldAction = text
@@ -120,10 +120,20 @@ const styles = StyleSheet.create({
   fieldHeading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: MIN_TARGET_SIZE,
   },
   fieldAction: { paddingHorizontal: 0 },
-  input: { height: 144, padding: spacing.md, color: colors.titleText, verticalAlign: 'top' },
+  input: {
+    height: 120,
+    padding: spacing.md,
+    borderWidth: 1.5,
+    borderColor: colors.actionFill,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.titleText,
+    verticalAlign: 'top',
+  },
 });
