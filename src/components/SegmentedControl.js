@@ -5,6 +5,9 @@ import { surfaceStyles } from './Card';
 import { Icon } from './Icon';
 import { PressableControl } from './PressableControl';
 
+// Segments share one row, in which larger text would break inside words.
+const MAX_TEXT_SCALE = 1.4;
+
 function Segment({ title, label = title, caption, icon, isSelected, role, onPress }) {
   const color = isSelected ? colors.actionFill : colors.bodyText;
   return (
@@ -18,7 +21,12 @@ function Segment({ title, label = title, caption, icon, isSelected, role, onPres
       <View style={[styles.content, isSelected && styles.selectedContent]}>
         {icon && <Icon name={icon} size="sm" color={color} />}
         <View style={styles.text}>
-          <AppText variant="control" color={color} align="center">
+          <AppText
+            variant="control"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            color={color}
+            align="center"
+          >
             {title}
           </AppText>
           {caption && (

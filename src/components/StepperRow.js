@@ -5,9 +5,13 @@ import { clampNumber } from '../lib/numbers';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** A titled number with − and + buttons. `valueText` is the value as shown, with its unit. */
+/**
+ * A titled number with − and + buttons. `valueText` is the value as shown, with its unit; `label`
+ * replaces the title for screen readers.
+ */
 export function StepperRow({
   title,
+  label = title,
   value,
   valueText = String(value),
   min,
@@ -26,7 +30,7 @@ export function StepperRow({
         <IconButton
           icon="remove"
           accessibilityValue={{ text: valueText }}
-          label={t('common.decrease', { name: title })}
+          label={t('common.decrease', { name: label })}
           isDisabled={value <= min}
           onPress={() => changeValue(-step)}
         />
@@ -36,7 +40,7 @@ export function StepperRow({
         <IconButton
           icon="add"
           accessibilityValue={{ text: valueText }}
-          label={t('common.increase', { name: title })}
+          label={t('common.increase', { name: label })}
           isDisabled={value >= max}
           onPress={() => changeValue(step)}
         />
