@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { describeLanding } from '../../lib/phrase/phraseLabels';
 import { Notice } from '../Notice';
 
-/** Says where `phrase` lands. With `onFix`, a miss offers Fix. */
-export function LandingNotice({ phrase, onFix }) {
+/** Says where `phrase` lands. With `onFix`, a miss offers Fix. `isWarningOnly` hides a success. */
+export function LandingNotice({ phrase, isWarningOnly = false, onFix }) {
   const { t } = useTranslation();
   if (phrase.items.length === 0) return null;
 
   const { isOnTarget, title, detail } = describeLanding(t, phrase);
+  if (isWarningOnly && isOnTarget) return null;
+
   const fixAction = { title: t('explorer.fix.action'), onPress: onFix };
   return (
     <Notice

@@ -1,18 +1,34 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
 import { joinLabels } from '../../lib/labels';
 import { formatSpan, formatTotalUnits } from '../../lib/phrase/phraseLabels';
 import { AppText } from '../AppText';
+import { SummaryText } from '../SummaryText';
+import { MAX_PHRASE_TEXT_SCALE } from './TileFace';
 
-/** "16 units · half a cycle · 4 beats". */
+/** "16 units · half a cycle · 4 beats". Touches pass through it. */
 export function PhraseSummary({ phrase }) {
   const { t } = useTranslation();
   return (
-    <AppText testID="phrase-summary" variant="heading">
+    <AppText
+      testID="phrase-summary"
+      variant="heading"
+      maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
+      style={styles.summary}
+    >
       {formatTotalUnits(t, phrase)}
-      <AppText variant="secondary" color={colors.bodyText}>
+      <SummaryText
+        variant="secondary"
+        color={colors.bodyText}
+        maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
+      >
         {joinLabels('', formatSpan(t, phrase))}
-      </AppText>
+      </SummaryText>
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { pointerEvents: 'none' },
+});

@@ -3,25 +3,38 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, MIN_TARGET_SIZE, radii, spacing } from '../../constants/theme';
 import { formatTileNadai, formatTileText } from '../../lib/phrase/phraseLabels';
 import { getTileColor } from '../../lib/phrase/tileColor';
+import { getTileSteps } from '../../lib/phrase/tiles';
 import { AppText } from '../AppText';
 
 export const TILE_GAP = 6;
-const MAX_TEXT_SCALE = 1.5;
+/** Caps the text of a phrase, so that the timeline and the palette stay on one screen. */
+export const MAX_PHRASE_TEXT_SCALE = 1.4;
 
 /** A tile's units and syllables, with its nadai change and the `waitPulses` before it. */
-export function TileFace({ tile, waitPulses = 0 }) {
+export function TileFace({ tile, waitPulses = 0, isCompact = false }) {
   const { t } = useTranslation();
   const color = getTileColor(tile);
-  const isRest = tile.kind === 'rest';
+  const isSilent = getTileSteps(tile).every((step) => step === null);
   const nadaiText = formatTileNadai(t, tile, waitPulses);
-  const jatiStyle = {
+  const voicedStyle = {
     borderColor: applyOpacity(color, 0.45),
     backgroundColor: applyOpacity(color, 0.13),
   };
   return (
-    <View style={[styles.face, isRest ? styles.rest : jatiStyle]}>
+    <View
+      style={[
+        styles.face,
+        isCompact && styles.compactFace,
+        isSilent ? styles.silentFace : voicedStyle,
+      ]}
+    >
       <View style={styles.heading}>
-        <AppText variant="heading" color={color} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <AppText
+          variant={isCompact ? 'value' : 'heading'}
+          weight="heavy"
+          color={color}
+          maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
+        >
           {tile.units}
         </AppText>
         {nadaiText && (
@@ -33,9 +46,9 @@ export function TileFace({ tile, waitPulses = 0 }) {
         )}
       </View>
       <AppText
-        variant="secondary"
-        color={isRest ? colors.bodyText : colors.titleText}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        variant={isCompact ? 'diagram' : 'secondary'}
+        color={isSilent ? colors.bodyText : colors.titleText}
+        maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
       >
         {formatTileText(t, tile)}
       </AppText>
@@ -53,7 +66,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  rest: { borderStyle: 'dashed', borderColor: colors.inactiveFill },
+  compactFace: {
+    minWidth: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.sm,
+    paddingTop: 3,
+    paddingBottom: spacing.xs,
+  },
+  silentFace: { borderStyle: 'dashed', borderColor: colors.inactiveFill },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   nadai: {
     flexShrink: 1,

@@ -7,6 +7,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { PressableControl } from '../PressableControl';
+import { SummaryText } from '../SummaryText';
 
 /** A saved record: its name, `summary`, date and menu button, with `children` as its picture. */
 export function RecordRow({ record, summary, onPress, onMenuPress, children }) {
@@ -23,12 +24,12 @@ export function RecordRow({ record, summary, onPress, onMenuPress, children }) {
         <AppText testID="record-name" variant="heading" style={styles.name}>
           {record.name}
         </AppText>
-        <AppText variant="secondary" color={colors.bodyText}>
+        <SummaryText variant="secondary" color={colors.bodyText}>
           {summary}
-        </AppText>
+        </SummaryText>
         <View style={styles.footer}>
           <View style={styles.preview}>{children}</View>
-          <AppText variant="secondary" color={colors.captionText}>
+          <AppText variant="secondary" color={colors.captionText} maxFontSizeMultiplier={1.5}>
             {date}
           </AppText>
         </View>
@@ -48,7 +49,7 @@ export function RecordRow({ record, summary, onPress, onMenuPress, children }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   name: { marginRight: MIN_TARGET_SIZE - spacing.md },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
-  preview: { flex: 1 },
+  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, paddingTop: spacing.xs },
+  preview: { flex: 1, alignSelf: 'center' },
   menuButton: { position: 'absolute', top: 3, right: spacing.xs },
 });

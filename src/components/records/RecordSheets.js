@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { colors } from '../../constants/theme';
 import { BottomSheet } from '../BottomSheet';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { MenuRow } from '../MenuRow';
+import { RowGroup } from '../RowGroup';
 import { NameSheet } from './NameSheet';
 
 /** The sheets that act on one `record`. `sheetName` is `menu`, `rename`, `delete` or null. */
@@ -31,7 +31,7 @@ export function RecordSheets({
   return (
     <>
       <BottomSheet title={record.name} isVisible={sheetName === 'menu'} onClose={closeSheet}>
-        <View>
+        <RowGroup>
           <MenuRow
             icon="create-outline"
             title={t('storage.records.rename')}
@@ -54,7 +54,7 @@ export function RecordSheets({
             color={colors.errorText}
             onPress={() => onSheetChange('delete')}
           />
-        </View>
+        </RowGroup>
       </BottomSheet>
       <NameSheet
         title={t('storage.records.rename')}

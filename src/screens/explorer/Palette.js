@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { surfaceStyles } from '../../components/Card';
@@ -12,6 +12,7 @@ import { hasRoomForTiles } from '../../lib/phrase/phrase';
 import { getTileColor } from '../../lib/phrase/tileColor';
 import { createJatiTile, createRestTile, getTileSteps } from '../../lib/phrase/tiles';
 import { selectDraft, tilesInserted } from '../../store/explorerSlice';
+import { useIsCompact } from './useIsCompact';
 
 const JATI_ROWS = [
   [3, 4, 5, 6],
@@ -21,8 +22,6 @@ const REST_UNITS = [1, 2, 3, 4];
 /** Syllables on the first line of each jati, so that the lines break between its words. */
 const FIRST_LINE_LENGTHS = { 3: 3, 4: 2, 5: 2, 6: 4, 7: 3, 8: 4, 9: 4 };
 const MAX_TEXT_SCALE = 1.3;
-// In a shorter window the jatis scroll in one row, which leaves a second row to the timeline.
-const MIN_TWO_ROW_WINDOW_HEIGHT = 720;
 
 const JatiLabel = memo(function JatiLabel({ units }) {
   const { t } = useTranslation();
@@ -42,46 +41,22 @@ const JatiLabel = memo(function JatiLabel({ units }) {
   );
 });
 
-function JatiButton({ units, onAppend, isDisabled, style }) {
+function JatiButton({ units, onAppend, isDisabled }) {
   const { t } = useTranslation();
   return (
     <PressableControl
       label={t('explorer.palette.addJati', { units })}
       isDisabled={isDisabled}
       onPress={() => onAppend(createJatiTile(units))}
-      style={[surfaceStyles.control, styles.button, style]}
+      style={[surfaceStyles.control, styles.button]}
     >
       <JatiLabel units={units} />
     </PressableControl>
   );
 }
 
-function JatiRows(buttonProps) {
-  const { height } = useWindowDimensions();
-  if (height < MIN_TWO_ROW_WINDOW_HEIGHT) {
-    return (
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollingRow}
-        contentContainerStyle={[styles.row, styles.scrollingContent]}
-      >
-        {JATI_ROWS.flat().map((units) => (
-          <JatiButton key={units} units={units} {...buttonProps} style={styles.scrollingButton} />
-        ))}
-      </ScrollView>
-    );
-  }
-  return JATI_ROWS.map((row, rowIndex) => (
-    <View key={rowIndex} style={styles.row}>
-      {row.map((units) => (
-        <JatiButton key={units} units={units} {...buttonProps} />
-      ))}
-    </View>
-  ));
-}
-
 function TextButton({ title, label = title, color, style, ...controlProps }) {
+  const isCompact = useIsCompact();
   return (
     <PressableControl
       label={label}
@@ -89,7 +64,8 @@ function TextButton({ title, label = title, color, style, ...controlProps }) {
       {...controlProps}
     >
       <AppText
-        variant="control"
+        variant={isCompact ? 'diagram' : 'control'}
+        weight="bold"
         color={color}
         align="center"
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -110,7 +86,13 @@ export const Palette = memo(function Palette({ onOpenSheet }) {
 
   return (
     <View style={styles.palette}>
-      <JatiRows isDisabled={isFull} onAppend={appendTile} />
+      {JATI_ROWS.map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((units) => (
+            <JatiButton key={units} units={units} isDisabled={isFull} onAppend={appendTile} />
+          ))}
+        </View>
+      ))}
       <View style={styles.row}>
         {REST_UNITS.map((units) => (
           <TextButton
@@ -148,9 +130,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: spacing.xs,
   },
-  scrollingRow: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  scrollingContent: { paddingHorizontal: spacing.lg },
-  scrollingButton: { paddingHorizontal: spacing.md },
   text: { flexShrink: 1 },
   restButton: {
     borderStyle: 'dashed',

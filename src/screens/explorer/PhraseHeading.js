@@ -6,13 +6,13 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { PressableControl } from '../../components/PressableControl';
+import { SummaryText } from '../../components/SummaryText';
+import { MAX_PHRASE_TEXT_SCALE } from '../../components/phrase/TileFace';
 import { colors, spacing } from '../../constants/theme';
 import { formatPhraseSetup } from '../../lib/phrase/phraseLabels';
 import { selectDraftName } from '../../store/explorerSelectors';
 import { selectDraft, selectIsDraftEmpty } from '../../store/explorerSlice';
 import { clearDraft } from '../../store/explorerThunks';
-
-const MAX_TEXT_SCALE = 1.5;
 
 function selectSetup(state) {
   const { talaId, kalai, nadai, speed } = selectDraft(state);
@@ -28,61 +28,71 @@ export const PhraseHeading = memo(function PhraseHeading({ onOpenSheet }) {
   const isEmpty = useSelector(selectIsDraftEmpty);
 
   return (
-    <View style={styles.heading}>
-      <PressableControl
-        label={t('explorer.setup.label', { summary })}
-        accessibilityHint={name ?? undefined}
-        onPress={() => onOpenSheet('setup')}
-        style={styles.setup}
-      >
-        {name && (
-          <AppText
-            variant="secondary"
-            color={colors.bodyText}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
-            {name}
-          </AppText>
-        )}
-        <View style={styles.summary}>
-          <AppText variant="control" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
-            {summary}
-          </AppText>
-          <Icon name="chevron-down" size="sm" color={colors.actionFill} />
-        </View>
-      </PressableControl>
-      <PressableControl
-        label={t('explorer.clear')}
-        isDisabled={isEmpty}
-        onPress={() => dispatch(clearDraft())}
-        style={styles.clearButton}
-      >
-        <AppText variant="control" color={colors.bodyText} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {t('explorer.clear')}
+    <>
+      {name && (
+        <AppText
+          variant="secondary"
+          color={colors.bodyText}
+          maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
+          style={styles.name}
+        >
+          {name}
         </AppText>
-      </PressableControl>
-      <IconButton
-        isPlain
-        icon="ellipsis-horizontal"
-        color={colors.bodyText}
-        label={t('explorer.menu.title')}
-        onPress={() => onOpenSheet('menu')}
-      />
-    </View>
+      )}
+      <View style={styles.heading}>
+        <PressableControl
+          label={t('explorer.setup.label', { summary })}
+          onPress={() => onOpenSheet('setup')}
+          style={styles.setup}
+        >
+          <SummaryText
+            variant="control"
+            maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
+            style={styles.text}
+          >
+            {summary}
+          </SummaryText>
+          <Icon name="chevron-down" size="sm" color={colors.actionFill} />
+        </PressableControl>
+        <PressableControl
+          label={t('explorer.clear')}
+          isDisabled={isEmpty}
+          onPress={() => dispatch(clearDraft())}
+          style={styles.clearButton}
+        >
+          <AppText
+            variant="control"
+            color={colors.bodyText}
+            maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
+          >
+            {t('explorer.clear')}
+          </AppText>
+        </PressableControl>
+        <IconButton
+          isPlain
+          icon="ellipsis-horizontal"
+          color={colors.bodyText}
+          label={t('explorer.menu.title')}
+          onPress={() => onOpenSheet('menu')}
+        />
+      </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
+  // Extends into the top padding of the heading's touch targets.
+  name: { marginTop: 10, marginBottom: -spacing.sm, marginHorizontal: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center' },
   setup: {
     flex: 1,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     paddingVertical: 7,
   },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
   clearButton: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { SummaryText } from '../../components/SummaryText';
 import { CycleStrip } from '../../components/phrase/CycleStrip';
 import { LandingNotice } from '../../components/phrase/LandingNotice';
 import { PhraseSummary } from '../../components/phrase/PhraseSummary';
@@ -25,7 +26,7 @@ export const ImportPreview = memo(function ImportPreview({ text }) {
   return (
     <Card testID="import-preview" style={styles.card}>
       {name && <AppText variant="heading">{name}</AppText>}
-      <AppText variant="control">{formatPhraseSetup(t, phrase)}</AppText>
+      <SummaryText variant="control">{formatPhraseSetup(t, phrase)}</SummaryText>
       <CycleStrip phrase={phrase} />
       <PhraseSummary phrase={phrase} />
       <LandingNotice phrase={phrase} />

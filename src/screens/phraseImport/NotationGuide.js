@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
-import { colors, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 
 const RULE_EXAMPLES = {
   separator: 'ta ka | ta',
@@ -23,9 +23,11 @@ export const NotationGuide = memo(function NotationGuide() {
       <Card style={styles.card}>
         {Object.entries(RULE_EXAMPLES).map(([rule, example]) => (
           <View key={rule} accessible style={styles.rule}>
-            <AppText variant="control" color={colors.phraseHighlight} style={styles.example}>
-              {example}
-            </AppText>
+            <View style={styles.example}>
+              <AppText variant="control" color={colors.phraseHighlight} maxFontSizeMultiplier={1.3}>
+                {example}
+              </AppText>
+            </View>
             <AppText variant="secondary" style={styles.description}>
               {t(`explorer.import.rules.${rule}`)}
             </AppText>
@@ -40,8 +42,14 @@ export const NotationGuide = memo(function NotationGuide() {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.lg },
-  rule: { flexDirection: 'row', gap: spacing.sm },
-  example: { flex: 1 },
-  description: { flex: 3 },
+  card: { gap: spacing.md, padding: spacing.md },
+  rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  example: {
+    minWidth: '29%',
+    alignItems: 'center',
+    padding: 6,
+    borderRadius: radii.mark,
+    backgroundColor: colors.screenBackground,
+  },
+  description: { flex: 1 },
 });

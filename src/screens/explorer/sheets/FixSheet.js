@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { surfaceStyles } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { PressableControl } from '../../../components/PressableControl';
 import { CycleStrip } from '../../../components/phrase/CycleStrip';
 import { colors, spacing } from '../../../constants/theme';
@@ -43,7 +44,12 @@ function FixOptions({ onDone }) {
         }}
         style={[surfaceStyles.control, styles.option]}
       >
-        <AppText variant="value">{title}</AppText>
+        <View style={styles.heading}>
+          <AppText variant="value" style={styles.title}>
+            {title}
+          </AppText>
+          <Icon name="arrow-forward" color={colors.actionFill} />
+        </View>
         <CycleStrip phrase={fixedPhrase} hasLabels={false} />
       </PressableControl>
     );
@@ -67,4 +73,6 @@ export function FixSheet({ sheetName, onOpenSheet, onClose }) {
 
 const styles = StyleSheet.create({
   option: { gap: spacing.xs, padding: spacing.md, backgroundColor: colors.screenBackground },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 });

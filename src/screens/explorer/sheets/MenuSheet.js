@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { MenuRow } from '../../../components/MenuRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useSharePhrase } from '../../../hooks/useSharePhrase';
 import { selectDraftName } from '../../../store/explorerSelectors';
@@ -35,7 +35,7 @@ export function MenuSheet({ sheetName, onOpenSheet, onClose }) {
       isVisible={sheetName === 'menu'}
       onClose={onClose}
     >
-      <View>
+      <RowGroup>
         <MenuRow
           hasChevron
           icon="flag-outline"
@@ -52,7 +52,7 @@ export function MenuSheet({ sheetName, onOpenSheet, onClose }) {
           }}
         />
         <ShareRow onDone={onClose} />
-      </View>
+      </RowGroup>
     </BottomSheet>
   );
 }

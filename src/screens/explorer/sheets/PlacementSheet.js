@@ -36,12 +36,14 @@ function PositionSteppers({
     <View style={styles.steppers}>
       <SectionLabel title={t(`explorer.placement.${name}`)} detail={offsetText} />
       <StepperRow
-        title={t(`explorer.placement.${name}Beat`)}
+        title={t('explorer.placement.beat')}
+        label={t(`explorer.placement.${name}Beat`)}
         {...createRangeProps(beatIndex, pulsesPerCycle / pulsesPerBeat)}
         onChange={(index) => onChange(index * pulsesPerBeat + pulseIndex)}
       />
       <StepperRow
-        title={t(`explorer.placement.${name}Pulse`)}
+        title={t('explorer.placement.pulse')}
+        label={t(`explorer.placement.${name}Pulse`)}
         {...createRangeProps(pulseIndex, pulsesPerBeat)}
         onChange={(index) => onChange(beatIndex * pulsesPerBeat + index)}
       />

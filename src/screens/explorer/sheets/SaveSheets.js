@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { MenuRow } from '../../../components/MenuRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { NameSheet } from '../../../components/records/NameSheet';
 import { formatDefaultName } from '../../../lib/phrase/phraseLabels';
 import { selectDraftName, selectDraftRecord } from '../../../store/explorerSelectors';
@@ -25,7 +25,7 @@ export function SaveSheets({ sheetName, onOpenSheet, onClose }) {
   return (
     <>
       <BottomSheet title={title} isVisible={sheetName === 'saveChoice'} onClose={onClose}>
-        <View>
+        <RowGroup>
           <MenuRow
             icon="save-outline"
             title={t('explorer.save.update', { name })}
@@ -40,7 +40,7 @@ export function SaveSheets({ sheetName, onOpenSheet, onClose }) {
             title={t('explorer.save.create')}
             onPress={() => onOpenSheet('saveName')}
           />
-        </View>
+        </RowGroup>
       </BottomSheet>
       <NameSheet
         title={title}

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { MenuRow } from '../../../components/MenuRow';
+import { RowGroup } from '../../../components/RowGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl, ToggleSegment } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -72,12 +73,14 @@ function SetupControls({ onOpenSheet }) {
       <AppText variant="secondary" color={colors.bodyText}>
         {t(`explorer.setup.endingDetails.${getEndingDetailKey(draft)}`)}
       </AppText>
-      <MenuRow
-        hasChevron
-        icon="flag-outline"
-        title={t('explorer.placement.title')}
-        onPress={() => onOpenSheet('placement')}
-      />
+      <RowGroup>
+        <MenuRow
+          hasChevron
+          icon="flag-outline"
+          title={t('explorer.placement.title')}
+          onPress={() => onOpenSheet('placement')}
+        />
+      </RowGroup>
       <SectionLabel title={t('music.sound')} />
       <SoundControl sound={draft.sound} onChange={createChangeHandler('sound')} />
       <View style={styles.fields}>
@@ -142,6 +145,6 @@ export function SetupSheets({ sheetName, onOpenSheet, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.sm },
-  toggle: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  toggle: { flexGrow: 1, minWidth: '45%' },
 });

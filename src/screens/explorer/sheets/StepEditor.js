@@ -4,10 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { PressableControl } from '../../../components/PressableControl';
+import { MAX_PHRASE_TEXT_SCALE } from '../../../components/phrase/TileFace';
 import { MAX_TILE_UNITS } from '../../../constants/limits';
-import { colors, spacing } from '../../../constants/theme';
+import { colors, radii, spacing } from '../../../constants/theme';
 import { formatSyllable, joinLabels } from '../../../lib/labels';
 import { SYLLABLE_IDS } from '../../../lib/syllables';
+
+function SyllableKey({ title, ...controlProps }) {
+  return (
+    <PressableControl label={title} style={styles.syllableKey} {...controlProps}>
+      <AppText variant="value" maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}>
+        {title}
+      </AppText>
+    </PressableControl>
+  );
+}
 
 /**
  * The pulses of a tile above a keypad. A key sets the selected pulse and selects the next; after the
@@ -58,12 +70,11 @@ export function StepEditor({ steps, onChange, onDone }) {
       </AppText>
       <View style={styles.row}>
         {SYLLABLE_IDS.map((syllable) => (
-          <Button
+          <SyllableKey
             key={syllable}
             title={formatSyllable(t, syllable)}
             isDisabled={isPastLimit}
             onPress={() => writeStep(syllable)}
-            style={styles.syllableKey}
           />
         ))}
       </View>
@@ -97,6 +108,14 @@ const styles = StyleSheet.create({
   pulse: { paddingHorizontal: spacing.xs },
   unselectedPulse: { backgroundColor: colors.screenBackground },
   hint: { paddingVertical: spacing.xs },
-  syllableKey: { flexGrow: 1, minWidth: '15%', paddingHorizontal: spacing.xs },
+  // Four keys per row.
+  syllableKey: {
+    flexGrow: 1,
+    flexBasis: '21%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.controlBackground,
+  },
   commandKey: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { CycleStrip } from '../../../components/phrase/CycleStrip';
+import { MAX_PHRASE_TEXT_SCALE } from '../../../components/phrase/TileFace';
 import { PlaybackNotice } from '../../../components/transport/PlaybackNotice';
 import { MAX_TILE_COUNT } from '../../../constants/limits';
 import { colors, spacing } from '../../../constants/theme';
@@ -56,7 +57,11 @@ function TihaiRow({ phrase, tihai, cursorBeats, onAdd }) {
           <AppText variant="heading" maxFontSizeMultiplier={1.2}>
             {counts}
           </AppText>
-          <AppText variant="secondary" color={colors.bodyText}>
+          <AppText
+            variant="secondary"
+            color={colors.bodyText}
+            maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
+          >
             {formatTileText(t, tihai.tiles[0])}
           </AppText>
         </View>

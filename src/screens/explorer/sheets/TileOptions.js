@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { MenuRow } from '../../../components/MenuRow';
 import { Notice } from '../../../components/Notice';
+import { RowGroup } from '../../../components/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StepperRow } from '../../../components/StepperRow';
 import { TileFace } from '../../../components/phrase/TileFace';
@@ -72,15 +73,15 @@ export function TileOptions({ phrase, index, onChange, onOpenSheet, onDone }) {
         value={findTileForm(getTileSteps(tile))?.id}
         onChange={changeForm}
       />
-      <View>
-        <StepperRow
-          title={t('explorer.tile.length')}
-          value={tile.units}
-          valueText={t('explorer.unitCount', { count: tile.units })}
-          min={1}
-          max={MAX_TILE_UNITS}
-          onChange={(units) => onChange(resizeTile(tile, units))}
-        />
+      <StepperRow
+        title={t('explorer.tile.length')}
+        value={tile.units}
+        valueText={t('explorer.unitCount', { count: tile.units })}
+        min={1}
+        max={MAX_TILE_UNITS}
+        onChange={(units) => onChange(resizeTile(tile, units))}
+      />
+      <RowGroup>
         <MenuRow
           hasChevron
           title={t('explorer.tile.ownSyllables')}
@@ -92,7 +93,7 @@ export function TileOptions({ phrase, index, onChange, onOpenSheet, onDone }) {
           value={tile.nadai ? formatNadaiName(t, tile.nadai) : t('explorer.tile.sameNadai')}
           onPress={() => onOpenSheet('tileNadai')}
         />
-      </View>
+      </RowGroup>
       <View style={styles.actions}>
         <Button
           icon="copy-outline"

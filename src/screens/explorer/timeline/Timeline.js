@@ -33,6 +33,7 @@ export const Timeline = memo(function Timeline({ audibleTileKey, onTilePress }) 
       ref={scroll.scrollRef}
       testID="timeline"
       nestedScrollEnabled
+      persistentScrollbar
       alwaysBounceVertical={false}
       indicatorStyle="white"
       scrollEnabled={dragProps.draggedTileKey === null}

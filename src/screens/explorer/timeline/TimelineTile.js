@@ -46,6 +46,7 @@ export const TimelineTile = memo(function TimelineTile({
   waitPulses,
   audibleTileKey,
   swipeOffset,
+  isCompact,
   isSwiped,
   isDragged,
   registerTileView,
@@ -53,7 +54,7 @@ export const TimelineTile = memo(function TimelineTile({
 }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const face = <TileFace tile={tile} waitPulses={waitPulses} />;
+  const face = <TileFace tile={tile} waitPulses={waitPulses} isCompact={isCompact} />;
   const label = t('explorer.tile.label', {
     units: t('explorer.unitCount', { count: tile.units }),
     text: formatTileText(t, tile),

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
-import { TILE_GAP } from '../../../components/phrase/TileFace';
+import { MAX_PHRASE_TEXT_SCALE, TILE_GAP } from '../../../components/phrase/TileFace';
 import { MAX_TILE_COUNT } from '../../../constants/limits';
 import { colors, spacing } from '../../../constants/theme';
 import { hasRoomForTiles } from '../../../lib/phrase/phrase';
 import { listTileWaits } from '../../../lib/phrase/timing';
 import { selectDraftRhythm } from '../../../store/explorerSelectors';
+import { useIsCompact } from '../useIsCompact';
 import { DragPreview } from './DragPreview';
 import { TimelineTile } from './TimelineTile';
 import { useTileFrames } from './useTileFrames';
@@ -16,6 +17,7 @@ import { useTileFrames } from './useTileFrames';
 export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...tileProps }) {
   const { t } = useTranslation();
   const phrase = useSelector(selectDraftRhythm);
+  const isCompact = useIsCompact();
   const tiles = phrase.items;
   const tileWaits = listTileWaits(phrase);
   const { containerProps, registerTileView } = useTileFrames(frames, tiles, tileWaits);
@@ -30,6 +32,7 @@ export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...
           {...tileProps}
           tile={tile}
           waitPulses={tileWaits[index]}
+          isCompact={isCompact}
           isSwiped={tile.key === swipedTileKey}
           isDragged={tile === draggedTile}
           registerTileView={registerTileView}
@@ -38,6 +41,7 @@ export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...
       <AppText
         variant="secondary"
         color={isFull ? colors.actionFill : colors.captionText}
+        maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
         style={styles.caption}
       >
         {isFull

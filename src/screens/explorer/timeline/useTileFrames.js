@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFontScale } from '../../../hooks/useFontScale';
+import { useIsCompact } from '../useIsCompact';
 
 /**
  * Keeps the shared value `frames` equal to the frame of each of `tiles`, within the view that takes
@@ -9,6 +10,7 @@ import { useFontScale } from '../../../hooks/useFontScale';
 export function useTileFrames(frames, tiles, tileWaits) {
   const { language } = useTranslation().i18n;
   const fontScale = useFontScale();
+  const isCompact = useIsCompact();
   const [containerWidth, setContainerWidth] = useState(0);
   const containerRef = useRef(null);
   const viewsByKey = useRef(new Map());
@@ -16,7 +18,7 @@ export function useTileFrames(frames, tiles, tileWaits) {
 
   // Everything besides a tile's own fields that sets its size.
   const waits = tileWaits.flatMap((waitPulses, index) => (waitPulses ? [index, waitPulses] : []));
-  const sizeKey = [language, fontScale, containerWidth, ...waits].join();
+  const sizeKey = [language, fontScale, isCompact, containerWidth, ...waits].join();
 
   useEffect(() => {
     const previous = lastMeasurement.current;
