@@ -12,15 +12,27 @@ function defineLessonState(lessonId, ...steps) {
   return defineListState(lessonId - 1, tapMatch('lessons.lessonNumber', { lessonId }), ...steps);
 }
 
+function defineCardState(lessonId, cardIndex) {
+  return defineLessonState(lessonId, ({ page }) =>
+    page.getByTestId('lesson-card').nth(cardIndex).scrollIntoViewIfNeeded(),
+  );
+}
+
 export const LESSON_STATES = {
   'lessons-none-done': defineListState(0),
   'lessons-some-done': defineListState(3),
+  'lessons-most-done': defineListState(15),
   'lessons-all-done': defineListState(22),
   'lessons-glossary': defineListState(0, tapButton('lessons.glossary')),
   'lesson-first': defineLessonState(1),
+  'lesson-hands-card': defineCardState(13, 1),
+  'lesson-words-card': defineCardState(9, 0),
+  'lesson-gap-card': defineCardState(8, 2),
+  'lesson-equation-card': defineCardState(14, 2),
+  'lesson-goal-card': defineCardState(3, 4),
   'lesson-playing': defineLessonState(6, playFor(5.1)),
   'lesson-two-lanes': defineLessonState(10, playFor(5.3)),
-  'lesson-realigned': defineLessonState(10, playFor(24.1)),
+  'lesson-realigned': defineLessonState(10, playFor(32.3)),
   'lesson-your-turn': defineLessonState(
     3,
     tapMatch('lessons.listenAndRepeat', {}, 'switch'),

@@ -1,24 +1,31 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { LessonProgress } from '../../components/LessonProgress';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../constants/theme';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { LESSON_GROUPS } from '../../lib/lessons/lessons';
 import { selectResumeLesson } from '../../store/progressSlice';
 import { AllDoneCard } from './AllDoneCard';
 import { LessonGroup } from './LessonGroup';
 
-export function LessonListScreen() {
-  const { t } = useTranslation();
-  const openScreen = useOpenScreen();
+const VISIBLE_GROUP_COUNT = 2;
+
+function LessonGroups() {
   const nextLesson = useSelector(selectResumeLesson);
+  const isFullyMounted = useDeferredMount();
+  const windowHeight = useWindowDimensions().height;
   const scrollView = useRef(null);
   const pendingScrollGroup = useRef(nextLesson?.group);
+  const topGroupIndex = nextLesson ? LESSON_GROUPS.indexOf(nextLesson.group) : 0;
+  const groups = isFullyMounted
+    ? LESSON_GROUPS
+    : LESSON_GROUPS.slice(0, topGroupIndex + VISIBLE_GROUP_COUNT);
 
   // The list opens at the group of the next lesson, and after that only the user scrolls it.
   const scrollToPendingGroup = (group, { nativeEvent: { layout } }) => {
@@ -27,6 +34,26 @@ export function LessonListScreen() {
     scrollView.current.scrollTo({ y: layout.y, animated: false });
   };
 
+  return (
+    <ScreenScrollView ref={scrollView}>
+      {nextLesson === null && <AllDoneCard />}
+      {groups.map((group) => (
+        <LessonGroup
+          key={group}
+          group={group}
+          nextLesson={nextLesson}
+          onLayout={(event) => scrollToPendingGroup(group, event)}
+        />
+      ))}
+      {/* Lets the first scroll reach its group before the groups below are mounted. */}
+      {groups.length < LESSON_GROUPS.length && <View style={{ height: windowHeight }} />}
+    </ScreenScrollView>
+  );
+}
+
+export function LessonListScreen() {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const header = (
     <StackHeader title={t('lessons.title')}>
       <Button isCompact title={t('lessons.glossary')} onPress={() => openScreen('Glossary')} />
@@ -35,17 +62,7 @@ export function LessonListScreen() {
   return (
     <Screen header={header}>
       <LessonProgress style={styles.progress} />
-      <ScreenScrollView ref={scrollView}>
-        {nextLesson === null && <AllDoneCard />}
-        {LESSON_GROUPS.map((group) => (
-          <LessonGroup
-            key={group}
-            group={group}
-            nextLesson={nextLesson}
-            onLayout={(event) => scrollToPendingGroup(group, event)}
-          />
-        ))}
-      </ScreenScrollView>
+      <LessonGroups />
     </Screen>
   );
 }

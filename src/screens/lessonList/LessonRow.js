@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,7 +9,7 @@ import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { joinLabels } from '../../lib/labels';
 import { formatLessonTitle } from '../../lib/lessons/lessonLabels';
 
-export function LessonRow({ lesson, isDone, isNext, style }) {
+export const LessonRow = memo(function LessonRow({ lesson, isDone, isNext, style }) {
   const { t } = useTranslation();
   const openLesson = useOpenLesson();
   const title = formatLessonTitle(t, lesson);
@@ -50,7 +51,7 @@ export function LessonRow({ lesson, isDone, isNext, style }) {
       )}
     </PressableControl>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

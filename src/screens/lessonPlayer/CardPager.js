@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,17 +14,23 @@ import { LessonCard } from './LessonCard';
 const KIND_COLORS = { mistake: colors.actionFill, goal: colors.successText };
 
 /** The title of `lesson` and its cards, paged by swipe or button. As tall as its tallest card. */
-export function CardPager({ lesson, timeline, isDone }) {
+export function CardPager({ lesson, timeline, isDone, onCardChange }) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef(null);
   const [pageWidth, onLayout] = useLayoutWidth();
+  // The cards that are off screen mount after the visible one.
+  const isFullyMounted = useDeferredValue(pageWidth > 0);
   const [cardIndex, setCardIndex] = useState(0);
   const { cards } = lesson;
   const formatKind = (index) => t(`lessons.cardKinds.${cards[index].kind}`);
 
-  const updateCardIndex = ({ nativeEvent: { contentOffset } }) =>
-    setCardIndex(clampNumber(Math.round(contentOffset.x / pageWidth), 0, cards.length - 1));
+  const updateCardIndex = ({ nativeEvent: { contentOffset } }) => {
+    const index = clampNumber(Math.round(contentOffset.x / pageWidth), 0, cards.length - 1);
+    if (index === cardIndex) return;
+    setCardIndex(index);
+    onCardChange();
+  };
   const scrollToCard = (index) => {
     scrollView.current.scrollTo({ x: index * pageWidth, animated: !isMotionReduced });
     AccessibilityInfo.announceForAccessibility(formatKind(index));
@@ -62,12 +68,14 @@ export function CardPager({ lesson, timeline, isDone }) {
               aria-hidden={index !== cardIndex}
               style={[styles.page, { width: pageWidth }]}
             >
-              <LessonCard
-                lesson={lesson}
-                timeline={timeline}
-                card={card}
-                width={pageWidth - 2 * spacing.lg}
-              />
+              {(isFullyMounted || index === cardIndex) && (
+                <LessonCard
+                  lesson={lesson}
+                  timeline={timeline}
+                  card={card}
+                  width={pageWidth - 2 * spacing.lg}
+                />
+              )}
             </View>
           ))}
       </ScrollView>

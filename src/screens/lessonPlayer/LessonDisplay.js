@@ -8,9 +8,10 @@ import { CurrentSyllable } from '../../components/recitation/CurrentSyllable';
 import { PositionLabel } from '../../components/recitation/PositionLabel';
 import { Recitation } from '../../components/recitation/Recitation';
 import { TurnIndicator } from '../../components/recitation/TurnIndicator';
-import { handHeights, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useAudibleCycle } from '../../hooks/useAudibleCycle';
 import { useCyclePulses } from '../../hooks/useCyclePulses';
+import { useHandHeight } from '../../hooks/useHandHeight';
 import { usePlayhead } from '../../hooks/usePlayhead';
 import { isRecitationDense } from '../../lib/engineConfig';
 import { hasRepeatTurns } from '../../lib/trainer/trainerSequence';
@@ -35,7 +36,7 @@ function LessonRecitation({ timeline, isCadence, playhead }) {
 export function LessonDisplay({ lesson, timeline }) {
   const playhead = usePlayhead('lesson');
   const selectedSequence = useSelector(selectLessonSequence);
-  const handHeight = useSelector((state) => handHeights[state.settings.handSize] * HAND_SCALE);
+  const handHeight = useHandHeight() * HAND_SCALE;
   const { sequence, cycleIndex, sequenceCycleIndex } = useAudibleCycle(selectedSequence, playhead);
   const pulses = useCyclePulses(sequence, sequenceCycleIndex);
   const { tala } = sequence;

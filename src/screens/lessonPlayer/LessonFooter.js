@@ -4,15 +4,20 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { PlaybackNotice } from '../../components/transport/PlaybackNotice';
 import { colors, MIN_TARGET_SIZE, spacing } from '../../constants/theme';
+import { FontScaleContext, useFontScale } from '../../hooks/useFontScale';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { copyLessonToPractice } from '../../store/lessonThunks';
 import { LessonTransport } from './LessonTransport';
+
+// Larger text would wrap every control, and take the height that the cards need.
+const MAX_FONT_SCALE = 1.3;
 
 /** The pinned controls of the Lesson Player. */
 export function LessonFooter({ lesson, isDone, onMarkDone, onMarkNotDone }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
 
   const openPractice = () => {
     dispatch(copyLessonToPractice());
@@ -22,20 +27,26 @@ export function LessonFooter({ lesson, isDone, onMarkDone, onMarkNotDone }) {
   return (
     <View style={styles.footer}>
       <PlaybackNotice source="lesson" />
-      <View>
-        <LessonTransport lesson={lesson} />
-        <View style={styles.actions}>
-          <Button title={t('lessons.tryInPractice')} onPress={openPractice} style={styles.action} />
-          <Button
-            variant="success"
-            icon={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-            title={t(isDone ? 'lessons.done' : 'lessons.markDone')}
-            accessibilityHint={isDone ? t('lessons.markNotDone') : undefined}
-            onPress={isDone ? onMarkNotDone : onMarkDone}
-            style={[styles.action, isDone && styles.doneAction]}
-          />
+      <FontScaleContext value={fontScale}>
+        <View>
+          <LessonTransport lesson={lesson} />
+          <View style={styles.actions}>
+            <Button
+              title={t('lessons.tryInPractice')}
+              onPress={openPractice}
+              style={styles.action}
+            />
+            <Button
+              variant="success"
+              icon={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+              title={t(isDone ? 'lessons.done' : 'lessons.markDone')}
+              accessibilityHint={isDone ? t('lessons.markNotDone') : undefined}
+              onPress={isDone ? onMarkNotDone : onMarkDone}
+              style={[styles.action, isDone && styles.doneAction]}
+            />
+          </View>
         </View>
-      </View>
+      </FontScaleContext>
     </View>
   );
 }

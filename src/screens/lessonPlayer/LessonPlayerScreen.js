@@ -1,21 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { usePlayback } from '../../hooks/usePlayback';
 import { isLessonDone } from '../../lib/lessons/progress';
 import { selectCurrentLesson } from '../../store/lessonSlice';
 import { completeLesson, copyLessonToExplorer } from '../../store/lessonThunks';
 import { lessonMarked, selectProgress } from '../../store/progressSlice';
-import { CardPager } from './CardPager';
 import { CompletionSheet } from './CompletionSheet';
-import { LessonDisplay } from './LessonDisplay';
+import { LessonContent } from './LessonContent';
 import { LessonFooter } from './LessonFooter';
-import { useTimeline } from './useTimeline';
 
 function LessonHeader({ lesson }) {
   const { t } = useTranslation();
@@ -37,27 +33,6 @@ function LessonHeader({ lesson }) {
         />
       )}
     </StackHeader>
-  );
-}
-
-function LessonContent({ lesson, isDone }) {
-  const timeline = useTimeline(lesson);
-  const isMotionReduced = useReducedMotion();
-  const { isActive } = usePlayback('lesson');
-  const scrollView = useRef(null);
-
-  // A short screen cannot show both: Play reveals the display, and Stop returns to the cards.
-  useEffect(() => {
-    const animated = !isMotionReduced;
-    if (isActive) scrollView.current.scrollToEnd({ animated });
-    else scrollView.current.scrollTo({ y: 0, animated });
-  }, [isActive, isMotionReduced]);
-
-  return (
-    <ScreenScrollView ref={scrollView} testID="lesson-content">
-      <CardPager lesson={lesson} timeline={timeline} isDone={isDone} />
-      <LessonDisplay lesson={lesson} timeline={timeline} />
-    </ScreenScrollView>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { applyOpacity, colors } from '../../../constants/theme';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { formatSyllable } from '../../../lib/labels';
 import { BLOCK_INSET, BLOCK_RADIUS, LANE_HEIGHT, ROLE_COLORS } from './laneStyles';
 
@@ -10,11 +11,12 @@ const TEXT_SIZES = [
   { minLetterWidth: 12, variant: 'control' },
   { minLetterWidth: 0, variant: 'diagram' },
 ];
-const SMALLEST_LETTER_WIDTH = 8;
+// The width of one character at the smallest text size, by language.
+const CHARACTER_WIDTHS = { en: 8, ta: 9.5, hi: 6 };
 
-/** The frame is two pulses wide, so that `text` never wraps. Text wider than its pulse is condensed. */
-function getSyllableFrame(text, index, pulseWidth) {
-  const scaleX = Math.min(1, pulseWidth / (text.length * SMALLEST_LETTER_WIDTH));
+/** The frame is two pulses wide, so that its text never wraps. Text wider than its pulse is condensed. */
+function getSyllableFrame(textWidth, index, pulseWidth) {
+  const scaleX = Math.min(1, pulseWidth / textWidth);
   return { left: (index - 0.5) * pulseWidth, width: 2 * pulseWidth, transform: [{ scaleX }] };
 }
 
@@ -28,6 +30,7 @@ export function PhraseBlock({
   style,
 }) {
   const { t } = useTranslation();
+  const characterWidth = CHARACTER_WIDTHS[useLanguage()];
   const color = ROLE_COLORS[groupRole];
   const texts = syllables.map((syllable) => formatSyllable(t, syllable));
   const letterWidth = pulseWidth / Math.max(...texts.map((text) => text.length));
@@ -44,7 +47,10 @@ export function PhraseBlock({
             color={isAudible ? colors.actionText : color}
             align="center"
             maxFontSizeMultiplier={1}
-            style={[styles.syllable, getSyllableFrame(text, index, pulseWidth)]}
+            style={[
+              styles.syllable,
+              getSyllableFrame(text.length * characterWidth, index, pulseWidth),
+            ]}
           >
             {text}
           </AppText>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -53,7 +54,9 @@ function LaneStatus({ text, isLanding }) {
 /** The beat lane and the phrase lane of a lesson's `timeline`, following `playhead` without rendering. */
 export function TwoLanes({ timeline, playhead, isCadence }) {
   const { t } = useTranslation();
-  const [width, onLayout] = useLayoutWidth();
+  const [layoutWidth, onLayout] = useLayoutWidth();
+  // The lanes hold hundreds of views, and a deferred render of them does not block input.
+  const width = useDeferredValue(layoutWidth);
   const { cycleCount, pulsesPerCycle } = timeline;
   const statusTexts = listStatusTexts(t, cycleCount, isCadence);
 

@@ -14,6 +14,8 @@ const MIN_ONE_LINE_CAPTION_WIDTH = 50;
 const MAX_HAND_HEIGHT = 58;
 const DISC_SIZE = 28;
 const LOOP_CLEARANCE = 12;
+// In narrower columns, neighbouring captions would touch, so every second one is lowered.
+const MIN_ONE_ROW_COLUMN_WIDTH = 39;
 
 /** Each returns the `{ caption, color, isFilled }` of a marked beat, or false for a plain one. */
 const BEAT_MARKERS = {
@@ -40,7 +42,7 @@ function formatBeatCaptions(captions) {
   return captions.filter(Boolean).join(', ');
 }
 
-function BeatDisc({ beatIndex, caption, color, isFilled, width }) {
+function BeatDisc({ beatIndex, caption, color, isFilled, isCaptionLowered, width }) {
   return (
     <View style={[styles.column, { width }]}>
       <View style={[styles.disc, isFilled && { backgroundColor: color, borderColor: color }]}>
@@ -53,6 +55,7 @@ function BeatDisc({ beatIndex, caption, color, isFilled, width }) {
           {beatIndex + 1}
         </AppText>
       </View>
+      {isCaptionLowered && <View style={styles.leaderLine} />}
       <FigureCaption
         color={color}
         weight={isFilled ? 'bold' : 'regular'}
@@ -70,12 +73,19 @@ export function CyclePicture({ timeline, highlight, width }) {
   const { t } = useTranslation();
   const markers = timeline.gestures.map((_, index) => BEAT_MARKERS[highlight](t, timeline, index));
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, (width - 2 * spacing.xs) / markers.length);
+  const isStaggered = markers.every(Boolean) && columnWidth < MIN_ONE_ROW_COLUMN_WIDTH;
   const captions = markers.map((marker, index) => marker && `${index + 1} ${marker.caption}`);
   return (
     <Figure label={formatBeatCaptions(captions)} style={styles.cycle}>
       <View style={styles.loop} />
       {markers.map((marker, beatIndex) => (
-        <BeatDisc key={beatIndex} beatIndex={beatIndex} width={columnWidth} {...marker} />
+        <BeatDisc
+          key={beatIndex}
+          beatIndex={beatIndex}
+          isCaptionLowered={isStaggered && beatIndex % 2 === 1}
+          width={columnWidth}
+          {...marker}
+        />
       ))}
     </Figure>
   );
@@ -135,6 +145,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.inactiveFill,
     backgroundColor: colors.controlBackground,
+  },
+  leaderLine: {
+    width: 1,
+    height: 18,
+    marginBottom: -spacing.xs,
+    backgroundColor: colors.inactiveFill,
   },
   discCaption: { minWidth: 52, marginTop: spacing.xs },
 });

@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Card } from '../../components/Card';
+import { ScreenScrollView } from '../../components/Screen';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
+import { usePlayback } from '../../hooks/usePlayback';
+import { CardPager } from './CardPager';
+import { LessonDisplay } from './LessonDisplay';
+import { useTimeline } from './useTimeline';
+
+/** The cards of `lesson` above its display. A short screen shows the display only while playing. */
+export function LessonContent({ lesson, isDone }) {
+  const timeline = useTimeline(lesson);
+  const isFullyMounted = useDeferredMount();
+  const isMotionReduced = useReducedMotion();
+  const { isActive } = usePlayback('lesson');
+  const scrollView = useRef(null);
+
+  const scrollToCurrentPart = useCallback(() => {
+    const animated = !isMotionReduced;
+    if (isActive) scrollView.current.scrollToEnd({ animated });
+    else scrollView.current.scrollTo({ y: 0, animated });
+  }, [isActive, isMotionReduced]);
+  useEffect(scrollToCurrentPart, [scrollToCurrentPart]);
+
+  const keepDisplayVisible = () => {
+    if (isActive) scrollToCurrentPart();
+  };
+  const showCardStart = () => {
+    if (!isActive) scrollToCurrentPart();
+  };
+
+  return (
+    <ScreenScrollView
+      ref={scrollView}
+      testID="lesson-content"
+      onContentSizeChange={keepDisplayVisible}
+    >
+      <CardPager lesson={lesson} timeline={timeline} isDone={isDone} onCardChange={showCardStart} />
+      {isFullyMounted ? (
+        <LessonDisplay lesson={lesson} timeline={timeline} />
+      ) : (
+        <Card style={styles.unmountedDisplay} />
+      )}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  unmountedDisplay: { flexGrow: 1 },
+});
