@@ -46,6 +46,15 @@ test.describe('on a fresh install', () => {
     await expect(page.getByText('Two beats: a clap, then a wave.')).toBeVisible();
   });
 
+  test('a glossary term leads to the lesson that teaches it', async ({ page }) => {
+    await openLessonList(page);
+    await getButton(page, 'Glossary').tap();
+
+    await getButton(page, 'Karvai: Lesson 20').tap();
+
+    await expect(page.getByRole('heading', { name: 'Three times makes an ending' })).toBeVisible();
+  });
+
   test('lesson 22 opens its korvai in the Explorer', async ({ page }) => {
     await openLesson(page, 22);
 

@@ -2,7 +2,7 @@ import glossaryText from '../../locales/en/glossary.json';
 import cardText from '../../locales/en/lessonCards.json';
 import { engineConfigSchema } from '../engineConfig';
 import { listIntegers } from '../numbers';
-import { GLOSSARY_SECTIONS } from './glossary';
+import { GLOSSARY_SECTIONS, TERM_LESSON_IDS } from './glossary';
 import { LESSON_GROUPS, LESSONS } from './lessons';
 
 test('numbers the lessons from 1 to 22', () => {
@@ -16,6 +16,20 @@ test('orders the five groups from basics to cadence', () => {
 test('lists every glossary term once', () => {
   expect(Object.values(GLOSSARY_SECTIONS).flat()).toEqual(Object.keys(glossaryText.terms));
 });
+
+test.each(Object.entries(TERM_LESSON_IDS))(
+  'links the glossary term %s to the first lesson that explains it',
+  (termId, lessonId) => {
+    const [firstWord] = glossaryText.terms[termId].name.split(/[, ]/);
+    const termPattern = new RegExp(`${firstWord}</term>`, 'i');
+
+    const firstLesson = LESSONS.find(({ id }) =>
+      termPattern.test(Object.values(cardText[id]).join()),
+    );
+
+    expect(firstLesson.id).toBe(lessonId);
+  },
+);
 
 test.each([
   'tala',

@@ -1,39 +1,38 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
-import { colors, spacing } from '../../constants/theme';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { GLOSSARY_SECTIONS } from '../../lib/lessons/glossary';
+import { GlossaryEntry } from './GlossaryEntry';
+
+const SECTIONS = Object.entries(GLOSSARY_SECTIONS);
+
+function GlossarySections() {
+  const { t } = useTranslation();
+  const isFullyMounted = useDeferredMount();
+  const sections = isFullyMounted ? SECTIONS : SECTIONS.slice(0, 1);
+  return sections.map(([sectionId, termIds]) => (
+    <Fragment key={sectionId}>
+      <SectionLabel title={t(`glossary.sections.${sectionId}`)} />
+      <RowGroup>
+        {termIds.map((termId) => (
+          <GlossaryEntry key={termId} termId={termId} />
+        ))}
+      </RowGroup>
+    </Fragment>
+  ));
+}
 
 export function GlossaryScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<StackHeader title={t('lessons.glossary')} />}>
       <ScreenScrollView>
-        {Object.entries(GLOSSARY_SECTIONS).map(([sectionId, termIds]) => (
-          <Fragment key={sectionId}>
-            <SectionLabel title={t(`glossary.sections.${sectionId}`)} />
-            <Card style={styles.terms}>
-              {termIds.map((termId) => (
-                <View key={termId} accessible>
-                  <AppText variant="heading">{t(`glossary.terms.${termId}.name`)}</AppText>
-                  <AppText color={colors.bodyText}>
-                    {t(`glossary.terms.${termId}.definition`)}
-                  </AppText>
-                </View>
-              ))}
-            </Card>
-          </Fragment>
-        ))}
+        <GlossarySections />
       </ScreenScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  terms: { gap: spacing.lg, padding: spacing.lg },
-});
