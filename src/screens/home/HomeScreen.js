@@ -13,7 +13,7 @@ function HomeHeader() {
       <AppText variant="title" role="heading">
         {t('common.appName')}
       </AppText>
-      <AppText variant="secondary" color={colors.bodyText}>
+      <AppText variant="secondary" color={colors.bodyText} maxFontSizeMultiplier={1.3}>
         {t('home.tagline')}
       </AppText>
     </View>

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { surfaceStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { PressableControl } from '../../components/PressableControl';
+import { SummaryText } from '../../components/SummaryText';
 import { applyOpacity, colors, radii, spacing } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 
@@ -34,9 +35,9 @@ export function HomeTile({
       {children}
       <View style={[styles.text, isWide && styles.wideText]}>
         <AppText variant="heading">{title}</AppText>
-        <AppText variant="secondary" color={colors.bodyText}>
+        <SummaryText variant="secondary" color={colors.bodyText}>
           {detail}
-        </AppText>
+        </SummaryText>
       </View>
       {isWide && <Icon name="chevron-forward" color={colors.captionText} />}
     </PressableControl>

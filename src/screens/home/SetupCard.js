@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { GestureDots } from '../../components/GestureDots';
+import { SummaryText } from '../../components/SummaryText';
 import { Hand } from '../../components/hand/Hand';
 import { applyOpacity, colors, handHeights, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -48,9 +49,9 @@ export function SetupCard({ caption, title, detail, talaId, syllables, buttonTit
           <AppText variant={isWide ? 'title' : 'subtitle'} role="heading">
             {title}
           </AppText>
-          <AppText variant="secondary" color={colors.bodyText}>
+          <SummaryText variant="secondary" color={colors.bodyText}>
             {detail}
-          </AppText>
+          </SummaryText>
           {syllables && <SyllableLine syllables={syllables} />}
           <View style={styles.gestures}>
             <GestureDots tala={getTala({ talaId })} />

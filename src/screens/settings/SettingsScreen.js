@@ -7,16 +7,12 @@ import { MenuRow } from '../../components/MenuRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { SectionLabel } from '../../components/SectionLabel';
-import { SwitchRow } from '../../components/SwitchRow';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePlayback } from '../../hooks/usePlayback';
 import { stopAudition } from '../../store/auditionSlice';
+import { DisplaySection } from './DisplaySection';
 import { DronePitchSection } from './DronePitchSection';
-import { HandSizeRow } from './HandSizeRow';
-import { LanguageRow } from './LanguageRow';
 import { MixerSection } from './MixerSection';
-import { useSetting } from './useSetting';
 
 function SettingsHeader() {
   const { t } = useTranslation();
@@ -40,7 +36,6 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
-  const [isHapticOn, changeHaptic] = useSetting('hapticOn');
 
   const stopAuditionOnBlur = useCallback(() => () => dispatch(stopAudition()), [dispatch]);
   useFocusEffect(stopAuditionOnBlur);
@@ -50,12 +45,7 @@ export function SettingsScreen() {
       <ScreenScrollView>
         <MixerSection />
         <DronePitchSection />
-        <SectionLabel title={t('settings.display')} />
-        <RowGroup>
-          <HandSizeRow />
-          <SwitchRow title={t('settings.haptic')} isOn={isHapticOn} onChange={changeHaptic} />
-          <LanguageRow />
-        </RowGroup>
+        <DisplaySection />
         <RowGroup>
           <MenuRow
             hasChevron
