@@ -36,7 +36,13 @@ export function StackHeader({ title, children }) {
           style={styles.backButton}
         />
       </View>
-      <AppText variant="heading" role="heading" align="center" style={styles.stackTitle}>
+      <AppText
+        variant="heading"
+        role="heading"
+        maxFontSizeMultiplier={1.3}
+        align="center"
+        style={styles.stackTitle}
+      >
         {title}
       </AppText>
       <View onLayout={onActionsLayout} style={[styles.actions, styles.stackActions]}>

@@ -1,6 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import samples from '../../data/samples.json';
-import { formatTalaName } from '../lib/labels';
 import { i18n } from '../locales/i18n';
 import { createResourceListener } from './createResourceListener';
 import {
@@ -21,10 +20,11 @@ import { selectPlaybackConfig } from './playbackSources';
 import { practiceChanged, practiceSetupReplaced } from './practiceSlice';
 import { subscribeToCycles } from './subscribeToCycles';
 
-function createNotification({ sequence }) {
+// The text is fixed for a whole playback, so it names nothing that the user can change.
+function createNotification() {
   return {
-    title: formatTalaName(i18n.t, sequence.tala.id),
-    subtitle: i18n.t('common.appName'),
+    title: i18n.t('common.appName'),
+    subtitle: i18n.t('home.tagline'),
     stopLabel: i18n.t('playback.stop'),
   };
 }
@@ -47,7 +47,7 @@ async function startPlayback(action, listener) {
   if (sampleStatus !== 'loaded' || status !== 'starting') return;
   try {
     const config = selectPlaybackConfig(getState());
-    await extra.audioEngine.startPlayback(config, createNotification(config));
+    await extra.audioEngine.startPlayback(config, createNotification());
     if (!signal.aborted) dispatch(playbackStarted());
   } catch (error) {
     if (!signal.aborted) dispatch(playbackFailed(error.message));
