@@ -25,6 +25,17 @@ DigitShape parseDigit(const juce::var& json) {
           .creases = parsePath(json["creasePath"])};
 }
 
+MotionAmplitudes parseAmplitudes(const juce::var& json) {
+  return {.liftDistance = parseFloat(json["liftDistance"]),
+          .liftScale = parseFloat(json["liftScale"]),
+          .liftDegrees = parseFloat(json["liftDegrees"]),
+          .waitingScale = parseFloat(json["waitingScale"]),
+          .waitingDimming = parseFloat(json["waitingDimming"]),
+          .edgeWidth = parseFloat(json["edgeWidth"]),
+          .idleForeshortening = parseFloat(json["idleForeshortening"]),
+          .liftForeshortening = parseFloat(json["liftForeshortening"])};
+}
+
 }  // namespace
 
 float HandPose::getWeight(Gesture target) const {
@@ -54,6 +65,7 @@ HandShapes loadHandShapes() {
           .clapMarks = parsePath(json["clapMarkPath"]),
           .waveArrow = parsePath(json["waveArrowPath"]),
           .digits = parseArray(json["digits"], parseDigit),
+          .amplitudes = parseAmplitudes(json["amplitudes"]),
           .phases = parseArray(motion["phases"], parseFloat),
           .lifts = parseArray(motion["lift"], parseFloat),
           .transitions = parseArray(motion["transition"], parseFloat),

@@ -33,6 +33,18 @@ struct HandPose {
   [[nodiscard]] float getLift(Gesture target) const { return nextGesture == target ? lift : 0; }
 };
 
+/// How far the hand moves, shrinks or dims at the extreme of each movement.
+struct MotionAmplitudes {
+  float liftDistance = 0;
+  float liftScale = 0;
+  float liftDegrees = 0;
+  float waitingScale = 0;
+  float waitingDimming = 0;
+  float edgeWidth = 0;
+  float idleForeshortening = 0;
+  float liftForeshortening = 0;
+};
+
 /// The contents of data/hand.json.
 struct HandShapes {
   juce::Rectangle<float> bounds;
@@ -41,6 +53,7 @@ struct HandShapes {
   juce::Path clapMarks;
   juce::Path waveArrow;
   std::vector<DigitShape> digits;
+  MotionAmplitudes amplitudes;
   /// The beat phase of each keyframe, and the values at it.
   std::vector<float> phases;
   std::vector<float> lifts;

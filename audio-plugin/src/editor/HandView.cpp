@@ -9,16 +9,6 @@ namespace samam::plugin {
 namespace {
 
 // Lengths are in the units of data/hand.json.
-constexpr float kLiftDistance = 14;
-constexpr float kLiftScale = 0.1F;
-constexpr float kLiftDegrees = -6;
-constexpr float kWaitingScale = 0.08F;
-constexpr float kWaitingDimming = 0.55F;
-/// The hand's thickness, as a fraction of its width, when it is edge-on in a turn.
-constexpr float kEdgeWidth = 0.14F;
-/// Seen from above, a raised digit looks shorter by these fractions.
-constexpr float kIdleForeshortening = 0.12F;
-constexpr float kLiftForeshortening = 0.26F;
 constexpr juce::Range<float> kWristFade(204, 240);
 constexpr juce::Range<float> kKnuckleFade(-1, 14);
 constexpr float kCreaseWidth = 2;
@@ -93,19 +83,22 @@ void HandView::drawImpactMarks(juce::Graphics& graphics, const HandPose& pose) c
 }
 
 void HandView::drawHand(juce::Graphics& graphics, const HandPose& pose) const {
+  const MotionAmplitudes& amplitudes = shapes_.amplitudes;
   // 1 with the palm down, -1 with the palm up.
   const float turnCosine =
       std::cos(juce::MathConstants<float>::pi * pose.getWeight(Gesture::kWave));
-  const float widthScale = std::copysign(std::max(kEdgeWidth, std::abs(turnCosine)), turnCosine);
+  const float widthScale =
+      std::copysign(std::max(amplitudes.edgeWidth, std::abs(turnCosine)), turnCosine);
   const float lift = pose.getLift(Gesture::kClap) + pose.getLift(Gesture::kWave);
-  const float scale = 1 + kLiftScale * lift - kWaitingScale * pose.getWeight(Gesture::kNone);
+  const float scale =
+      1 + amplitudes.liftScale * lift - amplitudes.waitingScale * pose.getWeight(Gesture::kNone);
   const juce::Point<float> center = shapes_.bounds.getCentre();
 
   const juce::Graphics::ScopedSaveState savedState(graphics);
   graphics.addTransform(juce::AffineTransform::translation(-center)
                             .scaled(widthScale * scale, scale)
-                            .rotated(juce::degreesToRadians(kLiftDegrees * lift))
-                            .translated(center.x, center.y - kLiftDistance * lift));
+                            .rotated(juce::degreesToRadians(amplitudes.liftDegrees * lift))
+                            .translated(center.x, center.y - amplitudes.liftDistance * lift));
   if (turnCosine < 0) {
     drawOpenPalm(graphics);
   } else {
@@ -114,8 +107,9 @@ void HandView::drawHand(juce::Graphics& graphics, const HandPose& pose) const {
 }
 
 void HandView::drawBack(juce::Graphics& graphics, const HandPose& pose) const {
+  const MotionAmplitudes& amplitudes = shapes_.amplitudes;
   const float clapWeight = pose.getWeight(Gesture::kClap);
-  const float dimming = kWaitingDimming * pose.getWeight(Gesture::kNone);
+  const float dimming = amplitudes.waitingDimming * pose.getWeight(Gesture::kNone);
   const auto dimColor = [&](juce::Colour color) {
     return color.interpolatedWith(colors::kCardBackground, dimming);
   };
@@ -130,8 +124,8 @@ void HandView::drawBack(juce::Graphics& graphics, const HandPose& pose) const {
     const float countWeight = pose.getWeight(digit.gesture);
     const bool isActive = isClap || pose.gesture == digit.gesture;
     const float degrees = juce::jmap(clapWeight, digit.spreadDegrees, digit.closedDegrees);
-    const float lengthScale = 1 - kIdleForeshortening * (totalCountWeight - countWeight) -
-                              kLiftForeshortening * pose.getLift(digit.gesture);
+    const float lengthScale = 1 - amplitudes.idleForeshortening * (totalCountWeight - countWeight) -
+                              amplitudes.liftForeshortening * pose.getLift(digit.gesture);
 
     const juce::Graphics::ScopedSaveState savedState(graphics);
     graphics.addTransform(

@@ -11,13 +11,7 @@ import { HandBack } from './HandBack';
 import { OpenPalmShape } from './HandShapes';
 import { ImpactMarks } from './ImpactMarks';
 
-const LIFT_DISTANCE = 14;
-const LIFT_SCALE = 0.1;
-const LIFT_DEGREES = -6;
-const WAITING_SCALE = 0.08;
-const WAITING_DIMMING = 0.55;
-// The hand's thickness, as a fraction of its width, when it is edge-on in a turn.
-const EDGE_WIDTH = 0.14;
+const { amplitudes } = hand;
 
 /**
  * The hand that keeps `gestures` at the `playhead` shared value. Without a playhead, or while that
@@ -39,13 +33,14 @@ export const Hand = memo(function Hand({ gestures, playhead, height }) {
   const handStyle = useAnimatedStyle(() => {
     const lift = getGestureLift(pose.value, ['clap', 'wave']);
     const waitingWeight = getGestureWeight(pose.value, ['none']);
-    const widthScale = Math.max(EDGE_WIDTH, Math.abs(turnCosine.value));
+    // Edge-on in a turn, the hand still has its thickness.
+    const widthScale = Math.max(amplitudes.edgeWidth, Math.abs(turnCosine.value));
     return {
-      opacity: 1 - WAITING_DIMMING * waitingWeight,
+      opacity: 1 - amplitudes.waitingDimming * waitingWeight,
       transform: [
-        { translateY: -LIFT_DISTANCE * scale * lift },
-        { rotate: `${LIFT_DEGREES * lift}deg` },
-        { scale: 1 + LIFT_SCALE * lift - WAITING_SCALE * waitingWeight },
+        { translateY: -amplitudes.liftDistance * scale * lift },
+        { rotate: `${amplitudes.liftDegrees * lift}deg` },
+        { scale: 1 + amplitudes.liftScale * lift - amplitudes.waitingScale * waitingWeight },
         { scaleX: turnCosine.value < 0 ? -widthScale : widthScale },
       ],
     };

@@ -6,17 +6,16 @@ import { getGestureLift, getGestureWeight } from '../../lib/handPose';
 import { DigitShape, PalmShape } from './HandShapes';
 
 const FINGER_GESTURES = hand.digits.map((digit) => digit.gesture);
-// Seen from above, a raised digit looks shorter by these fractions.
-const IDLE_FORESHORTENING = 0.12;
-const LIFT_FORESHORTENING = 0.26;
+const { amplitudes } = hand;
 
 function Digit({ digit, pose, clapWeight, scale }) {
   const { gesture, spreadAngle, closedAngle } = digit;
+  // Seen from above, a raised digit looks shorter.
   const lengthScale = useDerivedValue(() => {
     const idleWeight =
       getGestureWeight(pose.value, FINGER_GESTURES) - getGestureWeight(pose.value, [gesture]);
     const lift = getGestureLift(pose.value, [gesture]);
-    return 1 - IDLE_FORESHORTENING * idleWeight - LIFT_FORESHORTENING * lift;
+    return 1 - amplitudes.idleForeshortening * idleWeight - amplitudes.liftForeshortening * lift;
   });
 
   const digitStyle = useAnimatedStyle(() => ({
