@@ -34,6 +34,7 @@ export function PlaybackIndicator({ routeName }) {
           variant="control"
           color={colors.actionText}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
           isTabular
           style={styles.text}
         >

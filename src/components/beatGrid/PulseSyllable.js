@@ -18,5 +18,5 @@ export function PulseSyllable({ text, color, isBold }) {
 }
 
 const styles = StyleSheet.create({
-  syllable: { minWidth: 32 },
+  syllable: { minWidth: 40 },
 });

@@ -91,5 +91,5 @@ export function PracticePickers({ onOpenTrainer }) {
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // Takes the spare width whatever its text, so that choosing a tala moves no field.
-  talaField: { flexGrow: 20, flexBasis: '28%' },
+  talaField: { flexGrow: 20, flexBasis: '33%' },
 });
