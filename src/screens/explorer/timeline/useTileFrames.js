@@ -2,6 +2,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { useIsCompact } from '../useIsCompact';
+import { measureTileFrames } from './measureTileFrames';
+
+const EMPTY_MEASUREMENT = { sizeKey: null, tiles: [], frames: [] };
 
 /**
  * Keeps the shared value `frames` equal to the frame of each of `tiles`, within the view that takes
@@ -14,30 +17,35 @@ export function useTileFrames(frames, tiles, tileWaits) {
   const [containerWidth, setContainerWidth] = useState(0);
   const containerRef = useRef(null);
   const viewsByKey = useRef(new Map());
-  const lastMeasurement = useRef({ sizeKey: null, tiles: [], frames: [] });
+  const lastMeasurement = useRef(EMPTY_MEASUREMENT);
 
   // Everything besides a tile's own fields that sets its size.
   const waits = tileWaits.flatMap((waitPulses, index) => (waitPulses ? [index, waitPulses] : []));
   const sizeKey = [language, fontScale, isCompact, containerWidth, ...waits].join();
 
   useEffect(() => {
-    const previous = lastMeasurement.current;
-    // Tiles before the first changed one have not moved. The last is always measured.
-    const startIndex = tiles.findIndex(
-      (tile, index) =>
-        sizeKey !== previous.sizeKey ||
-        tile !== previous.tiles[index] ||
-        index === tiles.length - 1,
-    );
-    const measuredFrames = previous.frames.slice(0, startIndex);
-    for (const { key } of tiles.slice(startIndex)) {
-      viewsByKey.current.get(key).measureLayout(containerRef.current, (x, y, width, height) => {
-        measuredFrames.push({ tileKey: key, x, y, width, height });
-        if (measuredFrames.length < tiles.length) return;
-        lastMeasurement.current = { sizeKey, tiles, frames: measuredFrames };
-        frames.value = measuredFrames;
+    const previous =
+      lastMeasurement.current.sizeKey === sizeKey ? lastMeasurement.current : EMPTY_MEASUREMENT;
+    let isCurrent = true;
+    const measureTile = ({ key }) =>
+      new Promise((resolve) => {
+        // A later edit may have unmounted the tile; that edit starts its own measurement.
+        if (!isCurrent) return;
+        viewsByKey.current
+          .get(key)
+          .measureLayout(containerRef.current, (x, y, width, height) =>
+            resolve({ tileKey: key, x, y, width, height }),
+          );
       });
-    }
+
+    measureTileFrames(tiles, previous, measureTile).then((measuredFrames) => {
+      if (!isCurrent) return;
+      lastMeasurement.current = { sizeKey, tiles, frames: measuredFrames };
+      frames.value = measuredFrames;
+    });
+    return () => {
+      isCurrent = false;
+    };
   }, [frames, sizeKey, tiles]);
 
   const registerTileView = useCallback((key, view) => {
