@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useScreenContentStyle } from '../Screen';
@@ -8,8 +7,8 @@ import { RecordSheets } from './RecordSheets';
 
 // Rows are mounted for the viewport and one viewport on each side.
 const WINDOW_SIZE = 3;
-// The rows that fill the tallest phone.
-const INITIAL_ROW_COUNT = 8;
+// The other visible rows mount while the screen slides in.
+const INITIAL_ROW_COUNT = 4;
 
 /**
  * The body of a screen that lists the records of `library` (see createRecordLibrary). Each row has a
@@ -25,24 +24,20 @@ export function RecordList({
   extraActions,
   emptyView,
 }) {
-  const { t } = useTranslation();
   const records = useSelector(library.selectRecords);
   const contentStyle = useScreenContentStyle();
   // `record` outlives its sheet, so that the closing animation still shows its name.
   const [selection, setSelection] = useState(null);
 
-  const renderRow = useCallback(
-    ({ item: record }) => (
-      <RecordRow
-        record={record}
-        summary={formatSummary(t, record)}
-        onPress={() => onOpen(record)}
-        onMenuPress={() => setSelection({ record, sheetName: 'menu' })}
-      >
-        {renderPreview?.(record)}
-      </RecordRow>
-    ),
-    [formatSummary, onOpen, renderPreview, t],
+  const openMenu = useCallback((record) => setSelection({ record, sheetName: 'menu' }), []);
+  const renderRow = ({ item }) => (
+    <RecordRow
+      record={item}
+      formatSummary={formatSummary}
+      renderPreview={renderPreview}
+      onOpen={onOpen}
+      onOpenMenu={openMenu}
+    />
   );
 
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TARGET_SIZE, spacing } from '../../constants/theme';
@@ -9,16 +10,23 @@ import { IconButton } from '../IconButton';
 import { PressableControl } from '../PressableControl';
 import { SummaryText } from '../SummaryText';
 
-/** A saved record: its name, `summary`, date and menu button, with `children` as its picture. */
-export function RecordRow({ record, summary, onPress, onMenuPress, children }) {
+/** A saved record: its name, summary, preview, date and menu button. Each function receives `record`. */
+export const RecordRow = memo(function RecordRow({
+  record,
+  formatSummary,
+  renderPreview,
+  onOpen,
+  onOpenMenu,
+}) {
   const { t } = useTranslation();
+  const summary = formatSummary(t, record);
   const date = formatDate(record.updatedAt, useLanguage());
   return (
     <Card testID="record-row">
       <PressableControl
         label={record.name}
         accessibilityHint={`${summary}, ${date}`}
-        onPress={onPress}
+        onPress={() => onOpen(record)}
         style={styles.content}
       >
         <AppText testID="record-name" variant="heading" style={styles.name}>
@@ -28,7 +36,7 @@ export function RecordRow({ record, summary, onPress, onMenuPress, children }) {
           {summary}
         </SummaryText>
         <View style={styles.footer}>
-          <View style={styles.preview}>{children}</View>
+          <View style={styles.preview}>{renderPreview(record)}</View>
           <AppText variant="secondary" color={colors.captionText} maxFontSizeMultiplier={1.5}>
             {date}
           </AppText>
@@ -39,12 +47,12 @@ export function RecordRow({ record, summary, onPress, onMenuPress, children }) {
         icon="ellipsis-horizontal"
         color={colors.bodyText}
         label={t('storage.records.moreActions', { name: record.name })}
-        onPress={onMenuPress}
+        onPress={() => onOpenMenu(record)}
         style={styles.menuButton}
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 14 },

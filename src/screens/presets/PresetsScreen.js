@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { EmptyListView } from '../../components/EmptyListView';
@@ -10,22 +11,29 @@ import { formatPresetSummary } from '../../lib/setupLabels';
 import { getTala } from '../../lib/talas';
 import { loadPreset, presetLibrary } from '../../store/presetsSlice';
 
+function renderPreview({ config }) {
+  return <GestureDots tala={getTala({ talaId: config.talaId })} />;
+}
+
 export function PresetsScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
 
-  const openPreset = (preset) => {
-    dispatch(loadPreset(preset));
-    openScreen('Practice');
-  };
+  const openPreset = useCallback(
+    (preset) => {
+      dispatch(loadPreset(preset));
+      openScreen('Practice');
+    },
+    [dispatch, openScreen],
+  );
 
   return (
     <Screen header={<StackHeader title={t('presets.title')} />}>
       <RecordList
         library={presetLibrary}
         formatSummary={formatPresetSummary}
-        renderPreview={({ config }) => <GestureDots tala={getTala({ talaId: config.talaId })} />}
+        renderPreview={renderPreview}
         onOpen={openPreset}
         emptyView={
           <EmptyListView
