@@ -71,7 +71,7 @@ test('a row shows the name, summary and date', async ({ page }) => {
   await launchPresets(page, 1);
 
   await expect(page.getByTestId('record-row')).toContainText(
-    /Preset 1.*Adi · Chatusra · 60 BPM · 4 syllables.*1[45] Mar 2025/,
+    /Preset 1.*Adi\s· Chatusra\s· 60\sBPM\s· 4\ssyllables.*1[45] Mar 2025/,
   );
 });
 

@@ -12,7 +12,6 @@ import { hasRoomForTiles } from '../../lib/phrase/phrase';
 import { getTileColor } from '../../lib/phrase/tileColor';
 import { createJatiTile, createRestTile, getTileSteps } from '../../lib/phrase/tiles';
 import { selectDraft, tilesInserted } from '../../store/explorerSlice';
-import { useIsCompact } from './useIsCompact';
 
 const JATI_ROWS = [
   [3, 4, 5, 6],
@@ -56,7 +55,6 @@ function JatiButton({ units, onAppend, isDisabled }) {
 }
 
 function TextButton({ title, label = title, color, style, ...controlProps }) {
-  const isCompact = useIsCompact();
   return (
     <PressableControl
       label={label}
@@ -64,7 +62,7 @@ function TextButton({ title, label = title, color, style, ...controlProps }) {
       {...controlProps}
     >
       <AppText
-        variant={isCompact ? 'diagram' : 'control'}
+        variant="diagram"
         weight="bold"
         color={color}
         align="center"
