@@ -8,13 +8,11 @@ import { AppText } from '../AppText';
 import { IndexedStack } from '../IndexedStack';
 
 const GAP_INDEX = SYLLABLE_IDS.length;
+// Longer syllables, such as Tamil's tom, are too wide for the largest type.
+const MAX_LARGE_TEXT_LENGTH = 3;
 
 /** The audible syllable in large type, a dot in a gap, or `stoppedSyllable` without a playhead. */
-export const CurrentSyllable = memo(function CurrentSyllable({
-  playhead,
-  stoppedSyllable = 'ta',
-  variant = 'syllable',
-}) {
+export const CurrentSyllable = memo(function CurrentSyllable({ playhead, stoppedSyllable = 'ta' }) {
   const { t } = useTranslation();
   const stoppedCode = SYLLABLE_IDS.indexOf(stoppedSyllable);
   const index = useDerivedValue(() => {
@@ -22,13 +20,17 @@ export const CurrentSyllable = memo(function CurrentSyllable({
     return syllableCode < 0 ? GAP_INDEX : syllableCode;
   });
   return (
-    <IndexedStack testID="current-syllable" index={index} height={typography[variant].lineHeight}>
-      {SYLLABLE_IDS.map((syllable) => (
-        <AppText key={syllable} variant={variant} numberOfLines={1} maxFontSizeMultiplier={1}>
-          {formatSyllable(t, syllable)}
+    <IndexedStack testID="current-syllable" index={index} height={typography.syllable.lineHeight}>
+      {SYLLABLE_IDS.map((syllable) => formatSyllable(t, syllable)).map((text) => (
+        <AppText
+          key={text}
+          variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'tempo' : 'syllable'}
+          numberOfLines={1}
+        >
+          {text}
         </AppText>
       ))}
-      <AppText variant={variant} color={colors.captionText} maxFontSizeMultiplier={1}>
+      <AppText variant="syllable" color={colors.captionText}>
         ·
       </AppText>
     </IndexedStack>

@@ -5,6 +5,8 @@ import { typography } from '../../constants/theme';
 import { CurrentSyllable } from './CurrentSyllable';
 import { MAX_ROW_SYLLABLES, PhraseLine } from './PhraseLine';
 
+export const RECITATION_HEIGHT = typography.syllable.lineHeight + typography.value.lineHeight;
+
 /**
  * The audible syllable above its phrase. When `isDense` (see isRecitationDense), or with reduced
  * motion, it shows the whole phrase, still, in place of flashing syllables.
@@ -41,8 +43,6 @@ const styles = StyleSheet.create({
   recitation: {
     alignSelf: 'stretch',
     justifyContent: 'center',
-    // The syllable's line has room above for Tamil and Devanagari vowel signs.
-    marginTop: -4,
-    minHeight: typography.syllable.lineHeight + typography.value.lineHeight,
+    minHeight: RECITATION_HEIGHT,
   },
 });

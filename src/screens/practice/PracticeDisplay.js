@@ -16,6 +16,7 @@ import { hasRepeatTurns } from '../../lib/trainer/trainerSequence';
 import { selectPracticeTempo } from '../../store/playbackSlice';
 import { selectPracticeSequence } from '../../store/practiceSlice';
 import { SequenceBadge } from './SequenceBadge';
+import { CountInNumber } from './trainer/CountInNumber';
 
 /** The hand, the recitation and the beat grid of the audible cycle. */
 export function PracticeDisplay({ playhead }) {
@@ -39,7 +40,15 @@ export function PracticeDisplay({ playhead }) {
             beatCount={sequence.tala.beats}
             playhead={playhead}
           />
-          <Recitation {...getCyclePhrase(sequence, pulses)} isDense={isDense} playhead={playhead} />
+          {cycleIndex < 0 ? (
+            <CountInNumber beatCount={sequence.tala.beats} playhead={playhead} />
+          ) : (
+            <Recitation
+              {...getCyclePhrase(sequence, pulses)}
+              isDense={isDense}
+              playhead={playhead}
+            />
+          )}
           <View style={styles.badge}>
             <SequenceBadge sequence={sequence} sectionIndex={pulses[0].sectionIndex} />
           </View>
@@ -51,7 +60,7 @@ export function PracticeDisplay({ playhead }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm, paddingBottom: 6 },
   summary: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -60,5 +69,5 @@ const styles = StyleSheet.create({
     paddingLeft: '3%',
   },
   recitation: { flex: 1, alignItems: 'center' },
-  badge: { maxWidth: '100%', paddingTop: spacing.xs },
+  badge: { maxWidth: '100%', paddingTop: 2 },
 });
