@@ -14,7 +14,7 @@ export function LessonProgress({ style }) {
   const doneCount = useSelector(selectDoneLessonCount);
   return (
     <View style={[styles.summary, style]}>
-      <AppText variant="value">
+      <AppText variant="value" maxFontSizeMultiplier={1.4}>
         {t('lessons.progressLabel', { doneCount, lessonCount: LESSONS.length })}
       </AppText>
       <View style={styles.bar}>

@@ -45,7 +45,9 @@ export function AboutScreen() {
       <ScreenScrollView>
         <View style={styles.identity}>
           <Hand gestures={LOGO_GESTURES} height={handHeights.s} />
-          <AppText variant="title">{t('common.appName')}</AppText>
+          <AppText variant="title" style={styles.appName}>
+            {t('common.appName')}
+          </AppText>
           <AppText variant="secondary" color={colors.captionText}>
             {t('settings.about.version', { version: appConfig.expo.version })}
           </AppText>
@@ -78,5 +80,6 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: spacing.sm },
+  appName: { marginTop: spacing.sm },
   description: { maxWidth: 280, marginTop: spacing.sm },
 });

@@ -36,5 +36,10 @@ export function LicenseLink({ licenseId }) {
 
 const styles = StyleSheet.create({
   // The target overlaps the row's padding, so that the text keeps the row's spacing.
-  link: { justifyContent: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
+  link: {
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { getGestureColor } from '../../../lib/gestureColor';
 import { formatSyllable } from '../../../lib/labels';
 import { listMeetingBeats } from '../../../lib/lessons/timeline';
@@ -14,8 +15,8 @@ const MIN_ONE_LINE_CAPTION_WIDTH = 50;
 const MAX_HAND_HEIGHT = 58;
 const DISC_SIZE = 28;
 const LOOP_CLEARANCE = 12;
-// In narrower columns, neighbouring captions would touch, so every second one is lowered.
-const MIN_ONE_ROW_COLUMN_WIDTH = 39;
+// By language. In narrower columns the captions would touch, so every second one is lowered.
+const MIN_ONE_ROW_COLUMN_WIDTHS = { en: 35, ta: 44, hi: 39 };
 
 /** Each returns the `{ caption, color, isFilled }` of a marked beat, or false for a plain one. */
 const BEAT_MARKERS = {
@@ -71,9 +72,10 @@ function BeatDisc({ beatIndex, caption, color, isFilled, isCaptionLowered, width
 /** The beats of one cycle on a loop. `highlight` is a key of BEAT_MARKERS. */
 export function CyclePicture({ timeline, highlight, width }) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const markers = timeline.gestures.map((_, index) => BEAT_MARKERS[highlight](t, timeline, index));
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, (width - 2 * spacing.xs) / markers.length);
-  const isStaggered = markers.every(Boolean) && columnWidth < MIN_ONE_ROW_COLUMN_WIDTH;
+  const isStaggered = markers.every(Boolean) && columnWidth < MIN_ONE_ROW_COLUMN_WIDTHS[language];
   const captions = markers.map((marker, index) => marker && `${index + 1} ${marker.caption}`);
   return (
     <Figure label={formatBeatCaptions(captions)} style={styles.cycle}>
