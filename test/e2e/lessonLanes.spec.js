@@ -9,6 +9,7 @@ const PULSE_SECONDS = 1 / 3;
 async function playToPulse(page, lessonId, pulseIndex) {
   await page.goto('/?manualClock');
   await openLesson(page, lessonId);
+  await page.getByTestId('lane-cursor').waitFor();
   await getButton(page, 'Play').tap();
   await page.waitForFunction(() => window.preview.audioEngine.getPlaybackStatus() === 'playing');
   await advanceClock(page, (pulseIndex + 0.5) * PULSE_SECONDS);

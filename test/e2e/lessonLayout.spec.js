@@ -25,6 +25,7 @@ async function readCards(page, cardCount) {
     if (cardIndex > 0) await getButton(page, 'Next card').tap();
     const card = page.getByTestId('lesson-card').nth(cardIndex);
     await expect(page.getByLabel(`Card ${cardIndex + 1} of ${cardCount}`)).toBeInViewport();
+    await expect(card).not.toBeEmpty();
     await expect(card).not.toContainText(/[{<]/);
     expect(await listClippedText(card)).toEqual([]);
     await expect(getButton(page, 'Play')).toBeInViewport({ ratio: 1 });
@@ -48,7 +49,9 @@ for (const phone of [PHONES.large, PHONES.medium]) {
           ).toBeVisible();
           await readCards(page, cards.length);
           await startPlayback(page);
-          const diagram = page.getByTestId(lanes === 2 ? 'two-lanes' : 'beat-grid');
+          const diagram = page
+            .getByTestId('lesson-content')
+            .getByTestId(lanes === 2 ? 'two-lanes' : 'beat-grid');
           await expect(diagram).toBeInViewport({ ratio: 1 });
           await getButton(page, 'Mark done').tap();
           await getButton(page, 'Next lesson').tap();
