@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, radii, spacing } from '../constants/theme';
+import { useFontScale } from '../hooks/useFontScale';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
+const MAX_TEXT_WIDTH = 280;
+
 /** Fills an empty list with what it is for, and an `action` of `{ title, onPress }` that fills it. */
 export function EmptyListView({ icon, title, detail, action }) {
+  const fontScale = useFontScale();
   return (
     <View style={styles.view}>
       <View style={styles.outerRing}>
@@ -13,7 +17,7 @@ export function EmptyListView({ icon, title, detail, action }) {
           <Icon name={icon} size="xl" color={colors.actionFill} />
         </View>
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, { width: MAX_TEXT_WIDTH * fontScale }]}>
         <AppText variant="subtitle" align="center">
           {title}
         </AppText>
@@ -52,6 +56,6 @@ const styles = StyleSheet.create({
     borderColor: applyOpacity(colors.actionFill, 0.4),
     backgroundColor: applyOpacity(colors.actionFill, 0.08),
   },
-  text: { maxWidth: 280, gap: spacing.sm },
+  text: { maxWidth: '100%', gap: spacing.sm },
   button: { paddingHorizontal: spacing.xl },
 });

@@ -5,7 +5,10 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 
+// With less room than this, a description moves under its example.
+const MIN_DESCRIPTION_WIDTH = 150;
 const RULE_EXAMPLES = {
   separator: 'ta ka | ta',
   jati: '5',
@@ -17,6 +20,7 @@ const RULE_EXAMPLES = {
 
 export const NotationGuide = memo(function NotationGuide() {
   const { t } = useTranslation();
+  const descriptionStyle = { width: MIN_DESCRIPTION_WIDTH * useFontScale() };
   return (
     <>
       <SectionLabel title={t('explorer.import.guide')} />
@@ -28,7 +32,7 @@ export const NotationGuide = memo(function NotationGuide() {
                 {example}
               </AppText>
             </View>
-            <AppText variant="secondary" style={styles.description}>
+            <AppText variant="secondary" style={[styles.description, descriptionStyle]}>
               {t(`explorer.import.rules.${rule}`)}
             </AppText>
           </View>
@@ -43,7 +47,13 @@ export const NotationGuide = memo(function NotationGuide() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
-  rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rule: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
   example: {
     minWidth: '29%',
     alignItems: 'center',
@@ -51,5 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.mark,
     backgroundColor: colors.screenBackground,
   },
-  description: { flex: 1 },
+  description: { flexGrow: 1, flexShrink: 1 },
 });

@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: MIN_TARGET_SIZE,
   },
-  fieldAction: { paddingHorizontal: 0 },
+  fieldAction: { justifyContent: 'flex-end', paddingHorizontal: 0 },
   input: {
     height: 120,
     padding: spacing.md,
