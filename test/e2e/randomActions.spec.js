@@ -1,10 +1,17 @@
+import { LANGUAGES } from '../../src/lib/languages';
+import { i18n } from '../../src/locales/i18n';
 import { storePhrases, storePresets, storeProgress } from '../screenStates/storedValues';
-import { getButton, launchApp } from './app';
+import { launchApp } from './app';
 import { expect, test } from './fixtures';
 import { createRandomActions, listReachableControls, performAction } from './randomActions';
 import { seedStorage } from './storage';
 
 const ACTIONS = createRandomActions({ actionCount: 2000, seed: Number(process.env.SEED ?? 1) });
+
+// An action can change the language.
+const listTranslations = (key) => LANGUAGES.map((language) => i18n.getFixedT(language)(key));
+const STOP_LABELS = listTranslations('playback.stop');
+const DELETE_LABELS = listTranslations('storage.records.delete');
 
 test.use({ contextOptions: { reducedMotion: 'reduce' }, permissions: ['clipboard-write'] });
 
@@ -26,17 +33,20 @@ async function waitForControls(page) {
   return controls;
 }
 
-/** Fails unless the engine is silent or the current screen has a Stop button. */
+/** Fails unless the engine is silent, or a sheet or the current screen's Stop button is showing. */
 function waitUntilStoppable(page) {
-  const isStoppable = () =>
+  const isStoppable = (stopLabels) =>
     window.preview.audioEngine.getPlaybackStatus() !== 'playing' ||
-    [...document.querySelectorAll('[aria-label^=Stop]')].some((button) => button.checkVisibility());
-  return page.waitForFunction(isStoppable, null, { timeout: 20_000 });
+    [...document.querySelectorAll('[role=dialog], button:not([aria-hidden=true] *)')].some(
+      (element) => element.role === 'dialog' || stopLabels.includes(element.ariaLabel),
+    );
+  return page.waitForFunction(isStoppable, STOP_LABELS, { timeout: 20_000 });
 }
 
 async function stopPlayback(page) {
   while ((await page.getByRole('dialog').count()) > 0) await page.keyboard.press('Escape');
-  for (const stopButton of await getButton(page, 'Stop').all()) await stopButton.tap();
+  const stopButton = (await waitForControls(page)).find(({ label }) => STOP_LABELS.includes(label));
+  if (stopButton) await page.mouse.click(stopButton.x, stopButton.y);
 }
 
 test('2,000 random actions leave no error, stuck sound or lost record', async ({ page }) => {
@@ -51,7 +61,7 @@ test('2,000 random actions leave no error, stuck sound or lost record', async ({
     const currentIds = await readRecordIds(page);
     const lostIds = recordIds.filter((id) => !currentIds.includes(id));
     expect(lostIds.length, `${action.type} on "${label}"`).toBeLessThanOrEqual(
-      label === 'Delete' ? 1 : 0,
+      DELETE_LABELS.includes(label) ? 1 : 0,
     );
     recordIds = currentIds;
   }
