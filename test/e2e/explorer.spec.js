@@ -141,7 +141,8 @@ test('shows the count-in before the phrase', async ({ page }) => {
 
   await startPlayback(page);
 
-  await expect.poll(() => readStackText(page, 'current-position')).toContain('Count-in');
+  const content = page.getByTestId('explorer-content');
+  await expect.poll(() => readStackText(content, 'current-position')).toContain('Count-in');
 });
 
 test('lights the sounding tile and scrolls to it, with the hand in view', async ({ page }) => {
