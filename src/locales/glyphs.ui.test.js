@@ -8,9 +8,9 @@ import { AppText } from '../components/AppText';
 import { FONT_FILES, TYPEFACES } from '../constants/fonts';
 import { LanguageContext } from '../hooks/useLanguage';
 import { formatDate } from '../lib/dates';
+import { LANGUAGES } from '../lib/languages';
 import { formatTiles } from '../lib/phrase/text/tileNotation';
 import { createTile } from '../lib/phrase/tiles';
-import { LANGUAGES } from '../lib/languages';
 
 // The strings of the parser describe its input and are not drawn.
 const PARSER_DIRECTORY = path.join('lib', 'phrase', 'text');

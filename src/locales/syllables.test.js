@@ -1,7 +1,7 @@
 import { createPhraseFromText } from '../../test/phrases';
 import { formatSyllable, formatSyllables } from '../lib/labels';
-import { getTileSteps } from '../lib/phrase/tiles';
 import { LANGUAGES } from '../lib/languages';
+import { getTileSteps } from '../lib/phrase/tiles';
 import { SYLLABLE_IDS } from '../lib/syllables';
 import { i18n } from './i18n';
 

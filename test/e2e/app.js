@@ -17,7 +17,7 @@ export async function selectOption(page, name) {
 }
 
 export async function waitForSheetToClose(page) {
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.getByRole('dialog').first().waitFor({ state: 'detached' });
 }
 
 /** Presses Play and waits until the first beat is audible. */

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { SummaryText } from '../../components/SummaryText';
 import { NameSheet } from '../../components/records/NameSheet';
 import { colors } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -31,9 +31,9 @@ function SavePresetSheet({ isVisible, onClose }) {
       onSubmit={(name) => dispatch(savePreset(randomUUID(), name))}
       onClose={onClose}
     >
-      <AppText variant="secondary" color={colors.captionText}>
+      <SummaryText variant="secondary" color={colors.captionText}>
         {formatPresetSummary(t, { config, trainer })}
-      </AppText>
+      </SummaryText>
     </NameSheet>
   );
 }
