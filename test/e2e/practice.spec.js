@@ -136,7 +136,14 @@ test('the grid shows 144 pulses at nadai 9 in second speed', async ({ page }) =>
   await pickOption(page, 'Nadai', 'Sankirna');
   await selectOption(page, 'Second speed, 18 per beat');
 
-  await expect(getGridPulses(page)).toHaveCount(144);
+  const tickCount = await page
+    .getByTestId('beat-grid')
+    .locator('path')
+    .evaluateAll(
+      (paths) => paths.flatMap((path) => path.getAttribute('d').match(/M/g) ?? []).length,
+    );
+
+  expect(tickCount).toBe(144);
 });
 
 test('above 10 pulses a second the syllable stops flashing', async ({ page }) => {

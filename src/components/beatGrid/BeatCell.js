@@ -4,6 +4,7 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { formatSyllable } from '../../lib/labels';
 import { BeatHeading } from './BeatHeading';
 import { PulseSyllable } from './PulseSyllable';
+import { PulseTicks } from './PulseTicks';
 import { CELL_HEIGHT, CELL_PADDING, getPulseMetrics, PULSE_HEIGHT } from './gridMetrics';
 
 // A narrower cell needs its whole width for the longest gesture name.
@@ -14,7 +15,7 @@ const MIN_FULL_HEADING_WIDTH = 72;
 /** One beat: its number, its gesture, and its `pulses` as syllables or ticks. */
 export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
   const { t } = useTranslation();
-  const { markWidth, hasSyllables } = getPulseMetrics(width, pulses.length);
+  const { pulseWidth, markWidth, hasSyllables } = getPulseMetrics(width, pulses.length);
   const isGestureHidden =
     width < MIN_FULL_HEADING_WIDTH && beatIndex + 1 >= 10 && gesture.startsWith('finger');
 
@@ -31,22 +32,21 @@ export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
       />
     </View>
   );
-  const renderTick = ({ pulseInBeat, isAccented }) => (
-    <View
-      key={pulseInBeat}
-      testID="pulse"
-      style={[styles.tick, isAccented && styles.accentedTick, { width: markWidth }]}
-    />
-  );
 
   return (
     <View testID="beat" style={[styles.cell, { width, left: position.left, top: position.top }]}>
       <BeatHeading
         beatIndex={beatIndex}
         gesture={isGestureHidden ? null : gesture}
-        style={[styles.heading, width >= MIN_PADDED_WIDTH && styles.paddedHeading]}
+        style={width >= MIN_PADDED_WIDTH ? styles.paddedHeading : styles.heading}
       />
-      <View style={styles.pulses}>{pulses.map(hasSyllables ? renderSyllable : renderTick)}</View>
+      <View style={styles.pulses}>
+        {hasSyllables ? (
+          pulses.map(renderSyllable)
+        ) : (
+          <PulseTicks pulses={pulses} pulseWidth={pulseWidth} tickWidth={markWidth} />
+        )}
+      </View>
     </View>
   );
 }
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.controlBackground,
   },
   heading: { justifyContent: 'space-between', paddingHorizontal: 1 },
-  paddedHeading: { paddingHorizontal: spacing.xs },
+  paddedHeading: { justifyContent: 'space-between', paddingHorizontal: spacing.xs },
   pulses: {
     height: PULSE_HEIGHT,
     flexDirection: 'row',
@@ -75,6 +75,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.mark,
   },
   accentedSyllable: { backgroundColor: colors.phraseTint },
-  tick: { height: 9, borderRadius: radii.mark, backgroundColor: colors.captionText },
-  accentedTick: { height: 17, backgroundColor: colors.phraseHighlight },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
@@ -5,7 +6,7 @@ import { getGestureColor } from '../../lib/gestureColor';
 import { AppText } from '../AppText';
 
 /** A beat's number and the name of its `gesture`, unless that is null, in a row. */
-export function BeatHeading({ beatIndex, gesture, style }) {
+export const BeatHeading = memo(function BeatHeading({ beatIndex, gesture, style }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.heading, style]}>
@@ -28,7 +29,7 @@ export function BeatHeading({ beatIndex, gesture, style }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center' },
