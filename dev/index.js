@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createApp } from '../App';
 import { colors } from '../src/constants/theme';
 import { createBrowserServices } from './createBrowserServices';
+import { emulateDetachedTabs } from './emulateDetachedTabs';
 import { emulateScrollLock } from './emulateScrollLock';
 import { createBrowserAudioEngine } from './engine/createBrowserAudioEngine';
 
@@ -22,6 +23,7 @@ async function startPreview() {
   // The console and the end-to-end tests control and inspect the stand-ins through this global.
   window.preview = { audioEngine, device, log: browser.log, setFontScale: browser.setFontScale };
 
+  emulateDetachedTabs();
   emulateScrollLock();
   registerRootComponent(() => (
     <View style={styles.page}>

@@ -4,7 +4,7 @@ import { createWasmAudioEngine } from './createWasmAudioEngine';
 
 // The browser resamples to the hardware's rate, so frame indices are the same on every machine.
 const SAMPLE_RATE = 48_000;
-const MAX_HIT_COUNT = 200_000;
+const MAX_HIT_COUNT = 10_000;
 
 async function fetchGeneratedFile(name) {
   const response = await fetch(`/generated/${name}`);

@@ -29,7 +29,7 @@ export function listTextLayoutFaults(page) {
       return wordRects.flat().some(isCutOff) ? 'partly off screen' : null;
     };
     const faults = [...document.querySelectorAll('[dir]')]
-      .filter((element) => element.checkVisibility())
+      .filter((element) => element.checkVisibility({ visibilityProperty: true }))
       .map((element) => [element.textContent, findFault(element)])
       .filter(([, fault]) => fault !== null);
     return [...new Set(faults.map(([text, fault]) => `"${text.slice(0, 60)}" is ${fault}`))];
