@@ -20,12 +20,14 @@ function findGreatestCommonDivisor(first, second) {
   return second === 0 ? first : findGreatestCommonDivisor(second, first % second);
 }
 
-/** Returns a fraction that is not whole as a mixed number, such as "3¾" or "6 3/16". */
+/** Returns a fraction that is not whole as a mixed number, such as "3¾" or "6+3/16". */
 function formatMixedNumber(numerator, denominator) {
   const divisor = findGreatestCommonDivisor(numerator, denominator);
   const fraction = `${(numerator % denominator) / divisor}/${denominator / divisor}`;
   const wholePart = Math.floor(numerator / denominator) || '';
-  return `${wholePart}${FRACTION_GLYPHS[fraction] ?? `\u00a0${fraction}`}`.trim();
+  if (FRACTION_GLYPHS[fraction]) return `${wholePart}${FRACTION_GLYPHS[fraction]}`;
+  // With a space, "6 3/16" reads as 63/16 in small type.
+  return wholePart ? `${wholePart}+${fraction}` : fraction;
 }
 
 /** `unit` is `beat` or `cycle`. */

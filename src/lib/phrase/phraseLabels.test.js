@@ -9,7 +9,7 @@ test.each([
   ['8 x4', '1 cycle · 8 beats'],
   ['8 x6', '1½ cycles · 12 beats'],
   ['5 x3', '15/32 of a cycle · 3¾ beats'],
-  ['4 | @5 2', '7/40 of a cycle · 1\u00a02/5 beats'],
+  ['4 | @5 2', '7/40 of a cycle · 1+2/5 beats'],
 ])('gives the span of "%s" as "%s"', (text, expectedSpan) => {
   expect(formatSpan(t, createPhraseFromText(text))).toBe(expectedSpan);
 });
