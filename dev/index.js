@@ -18,13 +18,13 @@ async function startPreview() {
   const isClockManual = new URLSearchParams(location.search).has('manualClock');
   const { audioEngine, device } = await createBrowserAudioEngine({ isClockManual });
   const browser = createBrowserServices();
-  const App = createApp({ audioEngine, storage: AsyncStorage, ...browser.services });
 
   // The console and the end-to-end tests control and inspect the stand-ins through this global.
   window.preview = { audioEngine, device, log: browser.log, setFontScale: browser.setFontScale };
 
   emulateDetachedTabs();
   emulateScrollLock();
+  const App = createApp({ audioEngine, storage: AsyncStorage, ...browser.services });
   registerRootComponent(() => (
     <View style={styles.page}>
       <View style={styles.phone}>

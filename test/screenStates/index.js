@@ -10,8 +10,8 @@ import { SETTINGS_STATES } from './settingsStates';
 const ANIMATION_TIMEOUT_MS = 500;
 
 /**
- * Every screen and state of the app, by name: `{ storedValues?, failingStorageCall?, steps }`. Each
- * step is a function of the driver from createDriver.
+ * Every screen and state of the app, by name: `{ storedValues?, failingStorageCall?, initScript?,
+ * steps }`. Each step is a function of the driver from createDriver.
  */
 export const SCREEN_STATES = {
   ...HOME_STATES,
@@ -27,9 +27,10 @@ export function waitForAnimations(page) {
 
 /** Launches the app on a new `page`, whose locale must be `language`, and brings it to the state `name`. */
 export async function openScreenState(page, name, language) {
-  const { storedValues = {}, failingStorageCall, steps = [] } = SCREEN_STATES[name];
+  const { storedValues = {}, failingStorageCall, initScript, steps = [] } = SCREEN_STATES[name];
   await seedStorage(page, storedValues);
   if (failingStorageCall) await failStorageCalls(page, ...failingStorageCall);
+  if (initScript) await page.addInitScript(initScript);
   await disableToastTimeout(page);
   await page.goto('/?manualClock');
   await page.getByRole('tablist').waitFor();

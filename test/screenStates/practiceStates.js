@@ -13,11 +13,22 @@ function definePracticeState(storedValues, ...steps) {
   return { storedValues, steps: [openTab('Practice'), ...steps] };
 }
 
+function stallSampleLoading() {
+  Object.defineProperty(window, 'preview', {
+    configurable: true,
+    set(preview) {
+      preview.audioEngine.loadSamples = () => new Promise(() => {});
+      Object.defineProperty(window, 'preview', { value: preview });
+    },
+  });
+}
+
 const openPresets = tapButton('presets.title');
 const openPresetMenu = tapButton('storage.records.moreActions', { name: LONG_NAME });
 const tapDelete = tapButton('storage.records.delete');
 
 export const PRACTICE_STATES = {
+  'practice-loading': { ...definePracticeState({}), initScript: stallSampleLoading },
   'practice-stopped': definePracticeState({}),
   'practice-playing': definePracticeState(
     storePractice({ phraseLength: 3, phraseMode: 'continuous', droneOn: true }),
