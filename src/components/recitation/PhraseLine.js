@@ -61,7 +61,7 @@ export function PhraseLine({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 7 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 5 },
   // Wider than the text that it covers, so that rounding never wraps the copy.
   highlight: {
     position: 'absolute',
