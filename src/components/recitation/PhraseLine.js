@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
-import { colors } from '../../constants/theme';
+import { colors, typography } from '../../constants/theme';
 import { formatSyllable, formatSyllables } from '../../lib/labels';
 import { AppText } from '../AppText';
 
 /** A longer phrase is set in two balanced rows. */
 export const MAX_ROW_SYLLABLES = 8;
+const WORD_SPACE_EM = 0.3;
 
 function SyllableHighlight({ index, stepIndex, children }) {
   const highlightStyle = useAnimatedStyle(() => ({ opacity: stepIndex.value === index ? 1 : 0 }));
@@ -31,6 +32,7 @@ export function PhraseLine({
   const { t } = useTranslation();
   const stepIndex = useDerivedValue(() => playhead?.value?.stepIndex ?? -1);
   const textProps = { variant, maxFontSizeMultiplier: 1.3 };
+  const rowStyle = [styles.row, { columnGap: WORD_SPACE_EM * typography[variant].fontSize }];
   const breakIndex = syllables.length > MAX_ROW_SYLLABLES ? Math.floor(syllables.length / 2) : 0;
 
   const syllableViews = syllables.map((syllable, index) => (
@@ -54,14 +56,14 @@ export function PhraseLine({
 
   return (
     <View accessible role="img" aria-label={formatSyllables(t, syllables.slice(0, audibleCount))}>
-      <View style={styles.row}>{syllableViews.slice(0, breakIndex)}</View>
-      <View style={styles.row}>{syllableViews.slice(breakIndex)}</View>
+      <View style={rowStyle}>{syllableViews.slice(0, breakIndex)}</View>
+      <View style={rowStyle}>{syllableViews.slice(breakIndex)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 5 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   // Wider than the text that it covers, so that rounding never wraps the copy.
   highlight: {
     position: 'absolute',
