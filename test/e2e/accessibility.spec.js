@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { MIN_TARGET_SIZE } from '../../src/constants/theme';
 import { openScreenState, SCREEN_STATES, waitForAnimations } from '../screenStates';
-import { advanceClock, getButton } from './app';
+import { advanceClock, CONTROL_ROLES, getButton } from './app';
 import { PHONES } from './browser';
 import { expect, test } from './fixtures';
 import { setFontScale, listTextLayoutFaults } from './textLayout';
@@ -20,9 +20,8 @@ async function listSeriousFindings(page) {
 }
 
 function listSmallTargets(page) {
-  const controlRoles = ['button', 'radio', 'checkbox', 'switch', 'tab', 'slider'];
   return page
-    .locator(controlRoles.map((role) => `[role=${role}]:visible`).join())
+    .locator(CONTROL_ROLES.map((role) => `[role=${role}]:visible`).join())
     .evaluateAll(
       (controls, minSize) =>
         controls

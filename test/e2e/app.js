@@ -1,3 +1,5 @@
+export const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'switch', 'tab', 'slider'];
+
 /** Launches the app, or relaunches it with its stored data. */
 export async function launchApp(page) {
   await page.goto('/');

@@ -1,3 +1,4 @@
+import { measureRmsDb } from '../audio/measurements';
 import { advanceClock, getButton, openTab, readHits, selectOption, startPlayback } from './app';
 import { PHONES } from './browser';
 import { expect, test } from './fixtures';
@@ -15,10 +16,6 @@ async function waitForHits(page, layer, hitCount) {
     .poll(async () => (await readHits(page, layer)).length)
     .toBeGreaterThanOrEqual(hitCount);
   return (await readHits(page, layer)).slice(0, hitCount);
-}
-
-function calculateRms(samples) {
-  return Math.sqrt(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
 }
 
 test.beforeEach(({ page }) => launchPractice(page));
@@ -49,9 +46,9 @@ test.describe('acceptance 2: Adi cycle', () => {
     const risesDb = Array.from({ length: 32 }, (_, pulseIndex) => {
       const offset = firstPulseOffset + pulseIndex * pulseFrames;
       // The 20 ms after the pulse, against the 20 ms before its consonant.
-      const levelAfter = calculateRms(left.slice(offset, offset + 960));
-      const levelBefore = calculateRms(left.slice(offset - 2496, offset - 1536));
-      return 20 * Math.log10(levelAfter / levelBefore);
+      const levelAfterDb = measureRmsDb(left.slice(offset, offset + 960));
+      const levelBeforeDb = measureRmsDb(left.slice(offset - 2496, offset - 1536));
+      return levelAfterDb - levelBeforeDb;
     });
     expect(Math.min(...risesDb)).toBeGreaterThan(3);
   });

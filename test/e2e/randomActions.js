@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { CONTROL_ROLES } from './app';
 
 const TYPED_TEXTS = [
   'Misra 7',
@@ -12,9 +13,8 @@ const TYPED_TEXTS = [
 
 /** Returns the `{ label, role, x, y }` of each enabled control that a finger can reach. */
 export function listReachableControls(page) {
-  return page.evaluate(async () => {
+  return page.evaluate(async (roles) => {
     await new Promise(requestAnimationFrame);
-    const roles = ['button', 'radio', 'checkbox', 'switch', 'tab', 'slider'];
     const selector = [...roles.map((role) => `[role=${role}]`), 'input', 'textarea'].join();
     return [...document.querySelectorAll(selector)].flatMap((control) => {
       const { left, top, width, height } = control.getBoundingClientRect();
@@ -25,7 +25,7 @@ export function listReachableControls(page) {
         ? [{ label: control.ariaLabel, role: control.role ?? 'textbox', x, y }]
         : [];
     });
-  });
+  }, CONTROL_ROLES);
 }
 
 const ACTION_PERFORMERS = {
