@@ -1,6 +1,5 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
   KeyboardAvoidingView,
@@ -21,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, spacing } from '../constants/theme';
 import { useServices } from '../hooks/useServices';
+import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useModalOverlay } from './OverlayHost';
@@ -30,7 +30,7 @@ const CLOSE_TIMING = { duration: 170, easing: Easing.in(Easing.quad) };
 const DISMISS_DISTANCE = 80;
 
 function SheetPanel({ isVisible, title, footer, onClose, onMountChange, children }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { backHandler } = useServices();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;

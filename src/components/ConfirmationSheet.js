@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants/theme';
+import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 
 /** Asks before a destructive action. Confirming calls `onConfirm`, then `onClose`. */
 export function ConfirmationSheet({ message, confirmTitle, onConfirm, onClose, ...sheetProps }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const confirmAction = () => {
     onConfirm();
     onClose();

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, radii, spacing } from '../constants/theme';
+import { useTranslator } from '../hooks/useTranslator';
 import { LESSONS } from '../lib/lessons/lessons';
 import { isLessonDone } from '../lib/lessons/progress';
 import { selectDoneLessonCount, selectProgress } from '../store/progressSlice';
@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 
 /** The count of done lessons, above a bar with a segment for each lesson. */
 export function LessonProgress({ style }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const progress = useSelector(selectProgress);
   const doneCount = useSelector(selectDoneLessonCount);
   return (

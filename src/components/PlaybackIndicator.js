@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { colors, FLOATING_SHADOW, radii, spacing } from '../constants/theme';
 import { useOpenScreen } from '../hooks/useOpenScreen';
+import { useTranslator } from '../hooks/useTranslator';
 import { formatTalaName, joinLabels } from '../lib/labels';
 import { playbackStopped, selectRampedTempo } from '../store/playbackSlice';
 import { selectPlaybackConfig } from '../store/playbackSources';
@@ -13,7 +13,7 @@ import { PressableControl } from './PressableControl';
 
 /** The floating pill shown while the screen `routeName` plays out of view. */
 export function PlaybackIndicator({ routeName }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const talaId = useSelector((state) => selectPlaybackConfig(state).sequence.tala.id);

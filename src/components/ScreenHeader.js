@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TARGET_SIZE, spacing } from '../constants/theme';
 import { useLayoutWidth } from '../hooks/useLayoutWidth';
+import { useTranslator } from '../hooks/useTranslator';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -20,7 +20,7 @@ export function TabHeader({ title, children }) {
 
 /** The header of a stack screen: Back, a centred title, and `children` as actions. */
 export function StackHeader({ title, children }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const [actionsWidth, onActionsLayout] = useLayoutWidth();
   return (

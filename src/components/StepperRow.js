@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants/theme';
+import { useTranslator } from '../hooks/useTranslator';
 import { clampNumber } from '../lib/numbers';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -19,7 +19,7 @@ export function StepperRow({
   step = 1,
   onChange,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const changeValue = (difference) => onChange(clampNumber(value + difference, min, max));
   return (
     <View style={styles.row}>

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { spacing } from '../constants/theme';
+import { useTranslator } from '../hooks/useTranslator';
 import { storageRetryRequested } from '../store/persistence/startPersistence';
 import { damageAcknowledged, selectStorageProblem } from '../store/persistence/storageSlice';
 import { Notice } from './Notice';
@@ -21,7 +21,7 @@ const NOTICES = {
 
 /** Says that changes are not being saved, or that stored data was damaged. Otherwise empty. */
 export function StorageNotice() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const problem = useSelector(selectStorageProblem);
   if (!problem) return null;

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { PressableControl } from '../components/PressableControl';
 import { colors } from '../constants/theme';
+import { useTranslator } from '../hooks/useTranslator';
 import { useTabPreloading } from './useTabPreloading';
 
 const TAB_ICONS = { Home: 'home', Practice: 'hand-right', Explorer: 'grid', Settings: 'options' };
@@ -11,7 +11,7 @@ const TAB_ICONS = { Home: 'home', Practice: 'hand-right', Explorer: 'grid', Sett
 const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export function TabBar({ state, navigation, insets }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   useTabPreloading(navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

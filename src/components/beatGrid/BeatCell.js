@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllable } from '../../lib/labels';
 import { BeatHeading } from './BeatHeading';
 import { PulseSyllable } from './PulseSyllable';
@@ -14,7 +14,7 @@ const MIN_FULL_HEADING_WIDTH = 72;
 
 /** One beat: its number, its gesture, and its `pulses` as syllables or ticks. */
 export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { pulseWidth, markWidth, hasSyllables } = getPulseMetrics(width, pulses.length);
   const isGestureHidden =
     width < MIN_FULL_HEADING_WIDTH && beatIndex + 1 >= 10 && gesture.startsWith('finger');

@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { useBeatIndex } from '../../hooks/useBeatIndex';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { useTranslator } from '../../hooks/useTranslator';
 import { listGridPages } from '../../lib/gridPages';
 import { IndexedStack } from '../IndexedStack';
 import { GridCursor } from './GridCursor';
@@ -25,7 +25,7 @@ function calculateLayout(tala, width) {
 
 /** One cycle of `tala` with its engine `pulses`. Above 8 beats it shows the playhead's page. */
 export const BeatGrid = memo(function BeatGrid({ tala, pulses, playhead }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [width, onLayout] = useLayoutWidth();
   const { pages, cellWidth, cellPositions, height } = useMemo(
     () => calculateLayout(tala, width),

@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { getGestureColor } from '../../lib/gestureColor';
 import { AppText } from '../AppText';
 
 /** A beat's number and the name of its `gesture`, unless that is null, in a row. */
 export const BeatHeading = memo(function BeatHeading({ beatIndex, gesture, style }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={[styles.heading, style]}>
       <AppText

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { colors, radii } from '../../constants/theme';
 import { useBeatIndex } from '../../hooks/useBeatIndex';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllable } from '../../lib/labels';
 import { SYLLABLE_IDS } from '../../lib/syllables';
 import { IndexedStack } from '../IndexedStack';
@@ -17,7 +17,7 @@ export const GridCursor = memo(function GridCursor({
   cellWidth,
   pulsesPerBeat,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { pulseWidth, markWidth, hasSyllables } = getPulseMetrics(cellWidth, pulsesPerBeat);
   const beatIndex = useBeatIndex(playhead, -1);
   // The playhead can be one frame ahead of the props after a change of nadai.

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBeatIndex } from '../../hooks/useBeatIndex';
+import { useTranslator } from '../../hooks/useTranslator';
 import { getGestureColor } from '../../lib/gestureColor';
 import { AppText } from '../AppText';
 import { IndexedStack } from '../IndexedStack';
@@ -11,7 +11,7 @@ const LABEL_HEIGHT = 18;
 
 /** The animated hand above the name of its current gesture. */
 export const LabelledHand = memo(function LabelledHand({ gestures, playhead, height }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const beatIndex = useBeatIndex(playhead);
   return (
     <View>

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslator } from '../../hooks/useTranslator';
 import { describeLanding } from '../../lib/phrase/phraseLabels';
 import { Notice } from '../Notice';
 
 /** Says where `phrase` lands. With `onFix`, a miss offers Fix. `isWarningOnly` hides a success. */
 export function LandingNotice({ phrase, isWarningOnly = false, onFix }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (phrase.items.length === 0) return null;
 
   const { isOnTarget, title, detail } = describeLanding(t, phrase);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { joinLabels } from '../../lib/labels';
 import { formatSpan, formatTotalUnits } from '../../lib/phrase/phraseLabels';
 import { AppText } from '../AppText';
@@ -9,7 +9,7 @@ import { MAX_PHRASE_TEXT_SCALE } from './TileFace';
 
 /** "16 units · half a cycle · 4 beats". Touches pass through it. */
 export function PhraseSummary({ phrase }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <AppText
       testID="phrase-summary"

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, MIN_TARGET_SIZE, radii, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatTileNadai, formatTileText } from '../../lib/phrase/phraseLabels';
 import { getTileColor } from '../../lib/phrase/tileColor';
 import { getTileSteps } from '../../lib/phrase/tiles';
@@ -12,7 +12,7 @@ export const MAX_PHRASE_TEXT_SCALE = 1.4;
 
 /** A tile's units and syllables, with its nadai change and the `waitPulses` before it. */
 export function TileFace({ tile, waitPulses = 0, isCompact = false }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const color = getTileColor(tile);
   const isSilent = getTileSteps(tile).every((step) => step === null);
   const nadaiText = formatTileNadai(t, tile, waitPulses);

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GATI_NADAIS, SPARSE_NADAIS } from '../../constants/music';
 import { colors, radii } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatNadaiName } from '../../lib/labels';
 import { listIntegers } from '../../lib/numbers';
 import { SectionLabel } from '../SectionLabel';
@@ -9,7 +9,7 @@ import { OptionRow } from './OptionRow';
 
 /** The content of the nadai picker. */
 export function NadaiOptions({ nadai: selectedNadai, onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const renderOption = (nadai) => (
     <OptionRow
       key={nadai}

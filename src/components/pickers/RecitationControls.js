@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { SOUNDS, SPEEDS } from '../../constants/music';
+import { useTranslator } from '../../hooks/useTranslator';
 import { countPulsesPerBeat } from '../../lib/engineConfig';
 import { SegmentedControl } from '../SegmentedControl';
 
 /** First or second speed. Schools number speeds differently, so each shows its pulses per beat. */
 export function SpeedControl({ nadai, speed, ...controlProps }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const options = SPEEDS.map((value) => {
     const caption = t('music.pulsesPerBeat', {
       pulseCount: countPulsesPerBeat({ nadai, speed: value }),
@@ -23,7 +23,7 @@ export function SpeedControl({ nadai, speed, ...controlProps }) {
 }
 
 export function SoundControl({ sound, ...controlProps }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const options = SOUNDS.map((value) => ({ value, title: t(`music.sounds.${value}`) }));
   return (
     <SegmentedControl label={t('music.sound')} options={options} value={sound} {...controlProps} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatTalaName, joinLabels } from '../../lib/labels';
 import {
   COMMON_TALAS,
@@ -26,7 +26,7 @@ function formatStructure(t, { beats, angas }) {
 
 /** The content of the tala picker. `onChange` receives `{ talaId, kalai }`; `onDone` follows a final choice. */
 export function TalaOptions({ talaId, kalai, onChange, onDone }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [visibleFamily, setVisibleFamily] = useState(getTala({ talaId }).family ?? FAMILIES[0]);
 
   const renderTala = (tala) => (

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDerivedValue } from 'react-native-reanimated';
 import { colors, typography } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllable } from '../../lib/labels';
 import { SYLLABLE_IDS } from '../../lib/syllables';
 import { AppText } from '../AppText';
@@ -13,7 +13,7 @@ const MAX_LARGE_TEXT_LENGTH = 3;
 
 /** The audible syllable in large type, a dot in a gap, or `stoppedSyllable` without a playhead. */
 export const CurrentSyllable = memo(function CurrentSyllable({ playhead, stoppedSyllable = 'ta' }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const stoppedCode = SYLLABLE_IDS.indexOf(stoppedSyllable);
   const index = useDerivedValue(() => {
     const syllableCode = playhead.value?.syllableCode ?? stoppedCode;

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { colors, typography } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllable, formatSyllables } from '../../lib/labels';
 import { AppText } from '../AppText';
 
@@ -29,7 +29,7 @@ export function PhraseLine({
   playhead,
   variant = 'value',
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const stepIndex = useDerivedValue(() => playhead?.value?.stepIndex ?? -1);
   const textProps = { variant, maxFontSizeMultiplier: 1.3 };
   const rowStyle = [styles.row, { columnGap: WORD_SPACE_EM * typography[variant].fontSize }];

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme';
 import { useBeatIndex } from '../../hooks/useBeatIndex';
+import { useTranslator } from '../../hooks/useTranslator';
 import { listIntegers } from '../../lib/numbers';
 import { AppText } from '../AppText';
 import { IndexedStack } from '../IndexedStack';
@@ -9,7 +9,7 @@ const LABEL_HEIGHT = 18;
 
 /** "Cycle 1 · Beat 3", following the playhead. A negative `cycleIndex` is the count-in. */
 export function PositionLabel({ cycleIndex, beatCount, playhead }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const beatIndex = useBeatIndex(playhead);
   const textKey = cycleIndex < 0 ? 'playback.countInPosition' : 'playback.position';
   return (

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { useTranslator } from '../../hooks/useTranslator';
 import { Badge } from '../Badge';
 
 /** "Realigns in N cycles", for a continuous `sequence`. */
 export function RealignmentBadge({ sequence }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { audioEngine } = useServices();
   const count = useMemo(
     () => audioEngine.countRealignmentCycles(sequence),

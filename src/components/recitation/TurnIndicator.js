@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IndexedStack } from '../IndexedStack';
@@ -16,7 +16,7 @@ const [COUNT_IN_INDEX, LISTEN_INDEX, REPEAT_INDEX] = TURNS.keys();
 
 /** "Listen" or "Your turn", for a `sequence` from addRepeatTurns. */
 export function TurnIndicator({ sequence, playhead }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const sectionTurnIndexes = sequence.sections.map((section) =>
     section.isSyllableMuted ? REPEAT_INDEX : LISTEN_INDEX,
   );

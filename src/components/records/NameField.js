@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { colors, radii, spacing, typography } from '../../constants/theme';
 import { useTextStyle } from '../../hooks/useTextStyle';
+import { useTranslator } from '../../hooks/useTranslator';
 import { countNameLength } from '../../lib/names';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -13,7 +13,7 @@ import { IconButton } from '../IconButton';
  * `maxLength`, which counts UTF-16 units and would cut Tamil names short or split an emoji.
  */
 export function NameField({ text, errorText, hintText, onChangeText, onSubmit }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { fontFamily, fontSize } = useTextStyle('body', 'regular', text);
   const inputRef = useRef(null);
   const messageColor = errorText ? colors.errorText : colors.bodyText;

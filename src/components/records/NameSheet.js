@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { resolveRecordName } from '../../lib/namedRecords';
 import { findNameError, normalizeName } from '../../lib/names';
 import { BottomSheet } from '../BottomSheet';
@@ -13,7 +13,7 @@ import { NameField } from './NameField';
 // The text is state of this component because a portal delivers props one render late, which
 // moves the cursor of a controlled input.
 function NameForm({ initialName, draftsRef, library, recordId, onSubmit, children }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const currentRecords = useSelector(library.selectRecords);
   // A snapshot, so that the record just saved is not reported as a duplicate while the sheet closes.
   const [records] = useState(currentRecords);

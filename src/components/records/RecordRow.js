@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatDate } from '../../lib/dates';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -18,7 +18,7 @@ export const RecordRow = memo(function RecordRow({
   onOpen,
   onOpenMenu,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const summary = formatSummary(t, record);
   const date = formatDate(record.updatedAt, useLanguage());
   return (

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { colors } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { BottomSheet } from '../BottomSheet';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { MenuRow } from '../MenuRow';
@@ -17,7 +17,7 @@ export function RecordSheets({
   canDuplicate = false,
   extraActions = [],
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const closeSheet = () => onSheetChange(null);
 

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -10,6 +9,7 @@ import Animated, {
 import { useDispatch } from 'react-redux';
 import { UNDO_TIMEOUT_MS } from '../../constants/limits';
 import { colors, FLOATING_SHADOW, radii, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { isUndoable, toastDismissed, undoToast } from '../../store/toastsSlice';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -21,7 +21,7 @@ const COUNTDOWN_TIMING = { duration: UNDO_TIMEOUT_MS, easing: Easing.linear };
 /** A message that dismisses itself UNDO_TIMEOUT_MS after it mounts, also while `isHidden`. */
 export function Toast({ toast, isHidden }) {
   const { id, message } = toast;
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const entryProgress = useSharedValue(0);
   const remainingFraction = useSharedValue(1);

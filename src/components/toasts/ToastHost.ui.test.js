@@ -2,7 +2,6 @@ import { PortalProvider } from '@gorhom/portal';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import '../../locales/i18n';
 import { settingsChanged, settingsSlice } from '../../store/settingsSlice';
 import { toastShown, toastsSlice } from '../../store/toastsSlice';
 import { ToastHost } from './ToastHost';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii } from '../../constants/theme';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useTranslator } from '../../hooks/useTranslator';
 import { IconButton } from '../IconButton';
 import { PressableControl } from '../PressableControl';
 
@@ -9,7 +9,7 @@ const BUTTON_SIZE = 72;
 
 /** Starts and stops `source`, a key of PLAYBACK_SOURCES. */
 export function PlayButton({ source, isDisabled = false }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { status, isActive, startPlayback, stopPlayback } = usePlayback(source);
 
   if (status === 'loading') {

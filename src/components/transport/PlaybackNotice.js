@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useTranslator } from '../../hooks/useTranslator';
 import { Notice } from '../Notice';
 
 /** Says why `source` is silent after an interruption or a failure. */
 export function PlaybackNotice({ source }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { status, startPlayback } = usePlayback(source);
 
   if (status === 'paused') {

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../constants/limits';
 import { colors } from '../../constants/theme';
 import { LanguageContext } from '../../hooks/useLanguage';
+import { useTranslator } from '../../hooks/useTranslator';
 import { appendTap, calculateTapTempo } from '../../lib/tapTempo';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -11,7 +11,7 @@ import { Slider } from '../Slider';
 
 /** The tempo as a large number. Screen readers get it from TempoSlider. */
 export function TempoReadout({ tempoBpm }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View aria-hidden style={styles.readout}>
       {/* The digits are Latin in every language, and the Noto fonts need a taller line. */}
@@ -39,7 +39,7 @@ export function TempoSlider({
   onChange,
   style,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Slider
       label={t('playback.tempo')}
@@ -54,7 +54,7 @@ export function TempoSlider({
 }
 
 export function TapTempoButton({ onChange }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const tapTimesMs = useRef([]);
 
   // The event's own timestamp is unaffected by a busy JavaScript thread.

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../constants/limits';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { IconButton } from '../IconButton';
 import { PlayButton } from './PlayButton';
 import { PlaybackNotice } from './PlaybackNotice';
@@ -9,7 +9,7 @@ import { TapTempoButton, TempoReadout, TempoSlider } from './TempoControls';
 
 /** The pinned tempo controls and Play button. Notices and `children` go above them, so Play never moves. */
 export function TransportBar({ source, tempoBpm, onTempoChange, isPlayDisabled, children }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const accessibilityValue = { text: t('playback.tempoValue', { tempoBpm }) };
   return (
     <View style={styles.bar}>

@@ -1,5 +1,4 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import appConfig from '../../../app.json';
 import { AppText } from '../../components/AppText';
@@ -9,6 +8,7 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Hand } from '../../components/hand/Hand';
 import { colors, handHeights, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { AboutRow } from './AboutRow';
 import { LicenseLink } from './LicenseLink';
 
@@ -39,7 +39,7 @@ const SECTIONS = [
 ];
 
 export function AboutScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Screen header={<StackHeader title={t('settings.about.title')} />}>
       <ScreenScrollView>

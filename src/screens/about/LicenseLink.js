@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import licenses from '../../../data/licenses.json';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { PressableControl } from '../../components/PressableControl';
 import { colors, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 
 /** The name of a licence, which opens its full text. `licenseId` is a key of data/licenses.json. */
 export function LicenseLink({ licenseId }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const license = t(`settings.about.licenses.${licenseId}`);
   return (

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { selectDraftRecord } from '../../store/explorerSelectors';
 import { editUndone, selectIsDraftEmpty } from '../../store/explorerSlice';
 
 export function ExplorerHeader({ onOpenSheet }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const canUndo = useSelector((state) => state.explorer.undoStack.length > 0);

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -7,6 +6,7 @@ import { surfaceStyles } from '../../components/Card';
 import { PressableControl } from '../../components/PressableControl';
 import { TILE_GAP } from '../../components/phrase/TileFace';
 import { colors, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllables } from '../../lib/labels';
 import { hasRoomForTiles } from '../../lib/phrase/phrase';
 import { getTileColor } from '../../lib/phrase/tileColor';
@@ -23,7 +23,7 @@ const FIRST_LINE_LENGTHS = { 3: 3, 4: 2, 5: 2, 6: 4, 7: 3, 8: 4, 9: 4 };
 const MAX_TEXT_SCALE = 1.3;
 
 const JatiLabel = memo(function JatiLabel({ units }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const tile = createJatiTile(units);
   const steps = getTileSteps(tile);
   const lines = [steps.slice(0, FIRST_LINE_LENGTHS[units]), steps.slice(FIRST_LINE_LENGTHS[units])];
@@ -41,7 +41,7 @@ const JatiLabel = memo(function JatiLabel({ units }) {
 });
 
 function JatiButton({ units, onAppend, isDisabled }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <PressableControl
       label={t('explorer.palette.addJati', { units })}
@@ -77,7 +77,7 @@ function TextButton({ title, label = title, color, style, ...controlProps }) {
 
 /** The jatis and rests that a tap appends to the phrase, and the way to the tihai finder. */
 export const Palette = memo(function Palette({ onOpenSheet }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const isFull = useSelector((state) => !hasRoomForTiles(selectDraft(state), 1));
   const appendTile = (tile) => dispatch(tilesInserted({ tiles: [tile] }));

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
@@ -13,6 +12,7 @@ import { PositionLabel } from '../../components/recitation/PositionLabel';
 import { colors, handHeights, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useTranslator } from '../../hooks/useTranslator';
 import { selectDraftRhythm } from '../../store/explorerSelectors';
 import { PhraseHeading } from './PhraseHeading';
 import { EmptyTimeline } from './timeline/EmptyTimeline';
@@ -28,7 +28,7 @@ const FULL_HAND_WINDOW_HEIGHT = 1300;
 
 /** The draft: its setup, timeline, strip and landing. Only the timeline flexes, so the palette stays still. */
 export const PhraseCard = memo(function PhraseCard({ onOpenSheet, onTilePress }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const phrase = useSelector(selectDraftRhythm);
   const handSize = useSelector((state) => state.settings.handSize);
   const { isActive } = usePlayback('explorer');

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -9,6 +8,7 @@ import { PressableControl } from '../../components/PressableControl';
 import { SummaryText } from '../../components/SummaryText';
 import { MAX_PHRASE_TEXT_SCALE } from '../../components/phrase/TileFace';
 import { colors, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatPhraseSetup } from '../../lib/phrase/phraseLabels';
 import { selectDraftName } from '../../store/explorerSelectors';
 import { selectDraft, selectIsDraftEmpty } from '../../store/explorerSlice';
@@ -21,7 +21,7 @@ function selectSetup(state) {
 
 /** The top of the phrase card: the name and setup, Clear, and the menu. */
 export const PhraseHeading = memo(function PhraseHeading({ onOpenSheet }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const name = useSelector(selectDraftName);
   const summary = formatPhraseSetup(t, useSelector(selectSetup, shallowEqual));

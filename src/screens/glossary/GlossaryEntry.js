@@ -1,14 +1,14 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableControl } from '../../components/PressableControl';
 import { colors, spacing } from '../../constants/theme';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
+import { useTranslator } from '../../hooks/useTranslator';
 import { TERM_LESSON_IDS } from '../../lib/lessons/glossary';
 
 function LessonLink({ termName, lessonId }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openLesson = useOpenLesson();
   const title = t('lessons.lessonNumber', { lessonId });
   return (
@@ -26,7 +26,7 @@ function LessonLink({ termName, lessonId }) {
 
 /** The name and definition of `termId`, with a link to the lesson that teaches it, if any. */
 export const GlossaryEntry = memo(function GlossaryEntry({ termId }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const termName = t(`glossary.terms.${termId}.name`);
   const lessonId = TERM_LESSON_IDS[termId];
   return (

@@ -1,17 +1,17 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useDeferredMount } from '../../hooks/useDeferredMount';
+import { useTranslator } from '../../hooks/useTranslator';
 import { GLOSSARY_SECTIONS } from '../../lib/lessons/glossary';
 import { GlossaryEntry } from './GlossaryEntry';
 
 const SECTIONS = Object.entries(GLOSSARY_SECTIONS);
 
 function GlossarySections() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isFullyMounted = useDeferredMount();
   const sections = isFullyMounted ? SECTIONS : SECTIONS.slice(0, 1);
   return sections.map(([sectionId, termIds]) => (
@@ -27,7 +27,7 @@ function GlossarySections() {
 }
 
 export function GlossaryScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Screen header={<StackHeader title={t('lessons.glossary')} />}>
       <ScreenScrollView>

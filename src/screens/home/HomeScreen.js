@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { colors, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { HomeTiles } from './HomeTiles';
 import { ResumeCard } from './ResumeCard';
 
 function HomeHeader() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={styles.header}>
       <AppText variant="title" role="heading">

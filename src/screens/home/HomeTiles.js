@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, jatiColors, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatTalaName, joinLabels } from '../../lib/labels';
 import { LESSONS } from '../../lib/lessons/lessons';
 import { selectPhraseCount } from '../../store/phrasesSlice';
@@ -14,7 +14,7 @@ import { ProgressRing } from './ProgressRing';
 const MIN_HALF_TILE_WIDTH = 120;
 
 function LessonsTile() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const doneCount = useSelector(selectDoneLessonCount);
   const lessonCount = LESSONS.length;
   return (
@@ -31,7 +31,7 @@ function LessonsTile() {
 }
 
 function PracticeTile({ style }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const talaId = useSelector((state) => state.practice.talaId);
   const tempoBpm = useSelector((state) => state.practice.tempoBpm);
   return (
@@ -47,7 +47,7 @@ function PracticeTile({ style }) {
 }
 
 function ExplorerTile({ style }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const count = useSelector(selectPhraseCount);
   return (
     <HomeTile
@@ -64,7 +64,7 @@ function ExplorerTile({ style }) {
 }
 
 function SettingsTile() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dronePitch = useSelector((state) => state.settings.dronePitch);
   return (
     <HomeTile

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatNadaiName, formatTalaName, joinLabels } from '../../lib/labels';
 import { formatLessonGroup, formatLessonTitle } from '../../lib/lessons/lessonLabels';
 import { formatConfigSummary } from '../../lib/setupLabels';
@@ -11,7 +11,7 @@ import { selectLastOpenedLesson, selectResumeLesson } from '../../store/progress
 import { SetupCard } from './SetupCard';
 
 function LessonCard({ lesson }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openLesson = useOpenLesson();
   const lastOpenedLesson = useSelector(selectLastOpenedLesson);
   const isFirstLesson = lastOpenedLesson === null;
@@ -37,7 +37,7 @@ function LessonCard({ lesson }) {
 }
 
 function PracticeCard() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openScreen = useOpenScreen();
   const { talaId, nadai, phraseLength, tempoBpm } = useSelector(selectPracticeConfig);
   return (

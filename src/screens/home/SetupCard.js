@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,6 +8,7 @@ import { SummaryText } from '../../components/SummaryText';
 import { Hand } from '../../components/hand/Hand';
 import { applyOpacity, colors, handHeights, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllable, formatSyllables } from '../../lib/labels';
 import { getTala } from '../../lib/talas';
 
@@ -22,7 +22,7 @@ const HAND_GESTURES = ['clap'];
 const MIN_WIDE_LAYOUT_WIDTH = 375;
 
 function SyllableLine({ syllables: [accentedSyllable, ...otherSyllables] }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <AppText variant="value">
       <AppText variant="value" color={colors.phraseHighlight}>

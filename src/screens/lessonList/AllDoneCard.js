@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -6,10 +5,11 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { applyOpacity, colors, spacing } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { LESSONS } from '../../lib/lessons/lessons';
 
 export function AllDoneCard() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openScreen = useOpenScreen();
   return (
     <Card style={styles.card}>

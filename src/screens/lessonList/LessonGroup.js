@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
 import { colors, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatLessonGroup } from '../../lib/lessons/lessonLabels';
 import { LESSONS } from '../../lib/lessons/lessons';
 import { isLessonDone } from '../../lib/lessons/progress';
@@ -12,7 +12,7 @@ import { LessonRow } from './LessonRow';
 
 /** The lessons of `group`, under its name and its count of done lessons. */
 export function LessonGroup({ group, nextLesson, onLayout }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const progress = useSelector(selectProgress);
   const lessons = LESSONS.filter((lesson) => lesson.group === group);
   const doneLessons = lessons.filter((lesson) => isLessonDone(progress, lesson.id));

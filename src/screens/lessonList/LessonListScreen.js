@@ -1,5 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -9,6 +8,7 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../constants/theme';
 import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { LESSON_GROUPS } from '../../lib/lessons/lessons';
 import { selectResumeLesson } from '../../store/progressSlice';
 import { AllDoneCard } from './AllDoneCard';
@@ -52,7 +52,7 @@ function LessonGroups() {
 }
 
 export function LessonListScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openScreen = useOpenScreen();
   const header = (
     <StackHeader title={t('lessons.title')}>

@@ -1,16 +1,16 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressableControl } from '../../components/PressableControl';
 import { applyOpacity, colors, radii, spacing } from '../../constants/theme';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
+import { useTranslator } from '../../hooks/useTranslator';
 import { joinLabels } from '../../lib/labels';
 import { formatLessonTitle } from '../../lib/lessons/lessonLabels';
 
 export const LessonRow = memo(function LessonRow({ lesson, isDone, isNext, style }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openLesson = useOpenLesson();
   const title = formatLessonTitle(t, lesson);
   const duration = t('lessons.duration', { minutes: lesson.durationMinutes });

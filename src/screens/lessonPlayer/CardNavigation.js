@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -6,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { PressableControl } from '../../components/PressableControl';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
+import { useTranslator } from '../../hooks/useTranslator';
 import { getLesson } from '../../lib/lessons/lessons';
 
 function ForwardButton({ title, label = title, ...controlProps }) {
@@ -26,7 +26,7 @@ function ForwardButton({ title, label = title, ...controlProps }) {
 
 /** Back, a dot per card, and Next. The last card of a done lesson leads to the following lesson. */
 export function CardNavigation({ lesson, isDone, cardIndex, onCardRequest }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openLesson = useOpenLesson();
   const cardCount = lesson.cards.length;
   const isLastCard = cardIndex === cardCount - 1;

@@ -1,11 +1,11 @@
 import { useDeferredValue, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { colors, spacing } from '../../constants/theme';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatLessonTitle } from '../../lib/lessons/lessonLabels';
 import { clampNumber } from '../../lib/numbers';
 import { CardNavigation } from './CardNavigation';
@@ -15,7 +15,7 @@ const KIND_COLORS = { mistake: colors.actionFill, goal: colors.successText };
 
 /** The title of `lesson` and its cards, paged by swipe or button. As tall as its tallest card. */
 export function CardPager({ lesson, timeline, isDone, onCardChange }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef(null);
   const [pageWidth, onLayout] = useLayoutWidth();

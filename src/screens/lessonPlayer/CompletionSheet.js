@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
@@ -11,6 +10,7 @@ import { LessonProgress } from '../../components/LessonProgress';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { joinLabels } from '../../lib/labels';
 import { formatLessonTitle } from '../../lib/lessons/lessonLabels';
 import { LESSONS } from '../../lib/lessons/lessons';
@@ -34,7 +34,7 @@ function CompletionIcon({ name }) {
 }
 
 function NextLessonSummary({ lesson }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={styles.nextLesson}>
       <AppText variant="label" color={colors.actionFill}>
@@ -47,7 +47,7 @@ function NextLessonSummary({ lesson }) {
 
 /** Confirms that `lessonId` is done, and leads to the next unfinished lesson or to the Explorer. */
 export function CompletionSheet({ isVisible, lessonId, onMarkNotDone, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openLesson = useOpenLesson();
   const openScreen = useOpenScreen();
   const nextLesson = useSelector(selectResumeLesson);

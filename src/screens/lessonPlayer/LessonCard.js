@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { calculateFacts } from '../../lib/lessons/facts';
 import { CardPicture } from './pictures/CardPicture';
 
@@ -27,7 +28,7 @@ const TEXT_TAGS = {
 };
 
 function GoalPanel({ children }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={styles.goal}>
       <Icon name="flag" size="lg" color={colors.successText} />
@@ -43,7 +44,7 @@ function GoalPanel({ children }) {
 
 /** The text and picture of one `card` of `lesson`, `width` points wide. */
 export const LessonCard = memo(function LessonCard({ lesson, timeline, card, width }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const text = (
     <Trans
       t={t}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -6,6 +5,7 @@ import { PlaybackNotice } from '../../components/transport/PlaybackNotice';
 import { colors, MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { FontScaleContext, useFontScale } from '../../hooks/useFontScale';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { copyLessonToPractice } from '../../store/lessonThunks';
 import { LessonTransport } from './LessonTransport';
 
@@ -14,7 +14,7 @@ const MAX_FONT_SCALE = 1.3;
 
 /** The pinned controls of the Lesson Player. */
 export function LessonFooter({ lesson, isDone, onMarkDone, onMarkNotDone }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { isLessonDone } from '../../lib/lessons/progress';
 import { selectCurrentLesson } from '../../store/lessonSlice';
 import { completeLesson, copyLessonToExplorer } from '../../store/lessonThunks';
@@ -14,7 +14,7 @@ import { LessonContent } from './LessonContent';
 import { LessonFooter } from './LessonFooter';
 
 function LessonHeader({ lesson }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const openExplorer = () => {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -6,6 +5,7 @@ import { ToggleSegment } from '../../components/SegmentedControl';
 import { PlayButton } from '../../components/transport/PlayButton';
 import { TempoReadout, TempoSlider } from '../../components/transport/TempoControls';
 import { colors, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import {
   lessonTempoChanged,
   listenAndRepeatToggled,
@@ -23,7 +23,7 @@ function TempoLimit({ tempoBpm }) {
 
 /** Play, listen and repeat, and the tempo within the range of `lesson`. */
 export function LessonTransport({ lesson }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const tempoBpm = useSelector(selectLessonTempo);
   const isListenAndRepeatOn = useSelector(selectIsListenAndRepeatOn);

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -11,6 +10,7 @@ import { LandingNotice } from '../../components/phrase/LandingNotice';
 import { PhraseSummary } from '../../components/phrase/PhraseSummary';
 import { TILE_GAP, TileFace } from '../../components/phrase/TileFace';
 import { spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatPhraseSetup, formatTextError } from '../../lib/phrase/phraseLabels';
 import { parsePhraseText } from '../../lib/phrase/text/phraseText';
 import { listTileWaits } from '../../lib/phrase/timing';
@@ -18,7 +18,7 @@ import { selectDraft } from '../../store/explorerSlice';
 
 /** Shows the phrase that `text` would import, or what is wrong with it. */
 export const ImportPreview = memo(function ImportPreview({ text }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { phrase, name, error } = parsePhraseText(text, useSelector(selectDraft));
   if (error) return <Notice variant="error" title={formatTextError(t, error)} />;
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useTranslator } from '../../hooks/useTranslator';
 
 // With less room than this, a description moves under its example.
 const MIN_DESCRIPTION_WIDTH = 150;
@@ -19,7 +19,7 @@ const RULE_EXAMPLES = {
 };
 
 export const NotationGuide = memo(function NotationGuide() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const descriptionStyle = { width: MIN_DESCRIPTION_WIDTH * useFontScale() };
   return (
     <>

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, TextInput, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -10,6 +9,7 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { colors, MIN_TARGET_SIZE, spacing, typography } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useTextStyle } from '../../hooks/useTextStyle';
+import { useTranslator } from '../../hooks/useTranslator';
 import { parsePhraseText } from '../../lib/phrase/text/phraseText';
 import { formatTiles } from '../../lib/phrase/text/tileNotation';
 import { importTextChanged, selectDraft } from '../../store/explorerSlice';
@@ -23,7 +23,7 @@ const EXAMPLE_TEXT = '5 | tam , , | ta di , gi na tom | (2)';
 const PREVIEW_DELAY_MS = 500;
 
 export function PhraseImportScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const draft = useSelector(selectDraft);

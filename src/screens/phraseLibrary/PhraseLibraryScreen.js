@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { EmptyListView } from '../../components/EmptyListView';
 import { IconButton } from '../../components/IconButton';
@@ -9,6 +8,7 @@ import { CycleStrip } from '../../components/phrase/CycleStrip';
 import { RecordList } from '../../components/records/RecordList';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useSharePhrase } from '../../hooks/useSharePhrase';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatPhraseSummary } from '../../lib/phrase/phraseLabels';
 import { openPhrase } from '../../store/explorerThunks';
 import { phraseLibrary } from '../../store/phrasesSlice';
@@ -18,7 +18,7 @@ function renderPreview(record) {
 }
 
 export function PhraseLibraryScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const sharePhrase = useSharePhrase();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -8,6 +7,7 @@ import { PhraseLine } from '../../components/recitation/PhraseLine';
 import { MAX_PHRASE_LENGTH } from '../../constants/limits';
 import { colors, spacing } from '../../constants/theme';
 import { useCyclePulses } from '../../hooks/useCyclePulses';
+import { useTranslator } from '../../hooks/useTranslator';
 import { getCyclePhrase } from '../../lib/cyclePhrase';
 import { listIntegers } from '../../lib/numbers';
 import { practiceChanged, selectPracticeSequence } from '../../store/practiceSlice';
@@ -16,7 +16,7 @@ const PHRASE_LENGTHS = listIntegers(1, MAX_PHRASE_LENGTH + 1);
 
 /** The content of the phrase length picker: the phrase above a grid of lengths. */
 export function PhraseLengthOptions({ onDone }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const selectedLength = useSelector((state) => state.practice.phraseLength);
   const sequence = useSelector(selectPracticeSequence);

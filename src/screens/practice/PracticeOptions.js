@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SegmentedControl, ToggleSegment } from '../../components/SegmentedControl';
 import { SoundControl, SpeedControl } from '../../components/pickers/RecitationControls';
 import { PHRASE_MODES } from '../../constants/music';
 import { spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { practiceChanged } from '../../store/practiceSlice';
 
 /** The phrase mode, speed, sound and drone controls. */
 export function PracticeOptions() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const phraseMode = useSelector((state) => state.practice.phraseMode);
   const nadai = useSelector((state) => state.practice.nadai);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -7,6 +6,7 @@ import { NadaiOptions } from '../../components/pickers/NadaiOptions';
 import { PickerField } from '../../components/pickers/PickerField';
 import { TalaOptions } from '../../components/pickers/TalaOptions';
 import { spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatNadaiName, formatTalaName } from '../../lib/labels';
 import { getTala } from '../../lib/talas';
 import { isLadderActive } from '../../lib/trainer/trainerOptions';
@@ -15,7 +15,7 @@ import { PhraseLengthOptions } from './PhraseLengthOptions';
 
 /** The tala, nadai and phrase length fields. A field that the nadai ladder controls opens the Trainer. */
 export function PracticePickers({ onOpenTrainer }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const talaId = useSelector((state) => state.practice.talaId);
   const kalai = useSelector((state) => state.practice.kalai);

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { usePlayhead } from '../../hooks/usePlayhead';
+import { useTranslator } from '../../hooks/useTranslator';
 import { PracticeDisplay } from './PracticeDisplay';
 import { PracticeOptions } from './PracticeOptions';
 import { PracticePickers } from './PracticePickers';
@@ -12,7 +12,7 @@ import { TrainerRow } from './trainer/TrainerRow';
 import { TrainerSheet } from './trainer/TrainerSheet';
 
 export function PracticeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const playhead = usePlayhead('practice');
   const [isTrainerOpen, setIsTrainerOpen] = useState(false);
   const openTrainer = () => setIsTrainerOpen(true);

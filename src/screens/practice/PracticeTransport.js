@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Notice } from '../../components/Notice';
 import { TransportBar } from '../../components/transport/TransportBar';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useTranslator } from '../../hooks/useTranslator';
 import { selectPracticeTempo } from '../../store/playbackSlice';
 import { practiceChanged } from '../../store/practiceSlice';
 
 export function PracticeTransport() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const { status, stopPlayback } = usePlayback('practice');
   const tempoBpm = useSelector(selectPracticeTempo);

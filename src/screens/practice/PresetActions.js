@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { NameSheet } from '../../components/records/NameSheet';
 import { colors } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatPresetSummary, suggestPresetName } from '../../lib/setupLabels';
 import { selectPracticeConfig } from '../../store/practiceSlice';
 import { presetLibrary, savePreset } from '../../store/presetsSlice';
@@ -18,7 +18,7 @@ import { presetLibrary, savePreset } from '../../store/presetsSlice';
 const MIN_WIDE_HEADER_WIDTH = 350;
 
 function SavePresetSheet({ isVisible, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const config = useSelector(selectPracticeConfig);
   const trainer = useSelector((state) => state.trainer);
@@ -40,7 +40,7 @@ function SavePresetSheet({ isVisible, onClose }) {
 
 /** The "Save preset" and "Presets" buttons of Practice's header. */
 export function PresetActions() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openScreen = useOpenScreen();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isWide = useWindowDimensions().width / useFontScale() >= MIN_WIDE_HEADER_WIDTH;

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { RealignmentBadge } from '../../components/recitation/RealignmentBadge';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatNadaiName, joinLabels } from '../../lib/labels';
 import { findNextNadai } from '../../lib/trainer/trainerSequence';
 
 /** Says what lies ahead: the ladder's next nadai, or when a continuous phrase realigns. */
 export function SequenceBadge({ sequence, sectionIndex }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const nextNadai = findNextNadai(sequence, sectionIndex);
   if (nextNadai) {
     const nadaiName = joinLabels(formatNadaiName(t, nextNadai), nextNadai);

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { EmptyListView } from '../../components/EmptyListView';
 import { GestureDots } from '../../components/GestureDots';
@@ -7,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { RecordList } from '../../components/records/RecordList';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useTranslator } from '../../hooks/useTranslator';
 import { formatPresetSummary } from '../../lib/setupLabels';
 import { getTala } from '../../lib/talas';
 import { loadPreset, presetLibrary } from '../../store/presetsSlice';
@@ -16,7 +16,7 @@ function renderPreview({ config }) {
 }
 
 export function PresetsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
 

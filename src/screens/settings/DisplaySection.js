@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useTranslator } from '../../hooks/useTranslator';
 import { HandSizeRow } from './HandSizeRow';
 import { LanguageRow } from './LanguageRow';
 import { useSetting } from './useSetting';
 
 export function DisplaySection() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isHapticOn, changeHaptic] = useSetting('hapticOn');
   return (
     <>

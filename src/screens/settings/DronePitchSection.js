@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { surfaceStyles } from '../../components/Card';
@@ -6,6 +5,7 @@ import { PressableControl } from '../../components/PressableControl';
 import { SectionLabel } from '../../components/SectionLabel';
 import { DRONE_PITCHES } from '../../constants/music';
 import { colors, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { joinLabels } from '../../lib/labels';
 import { KATTAI_NAMES } from '../../lib/settings';
 import { useSetting } from './useSetting';
@@ -15,7 +15,7 @@ function formatPitchWithKattai(t, pitch) {
 }
 
 function PitchOption({ pitch, isSelected, onPress }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <PressableControl
       role="radio"
@@ -43,7 +43,7 @@ function PitchOption({ pitch, isSelected, onPress }) {
 }
 
 export function DronePitchSection() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [selectedPitch, changePitch] = useSetting('dronePitch', 'drone');
   return (
     <>

@@ -1,17 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Hand } from '../../components/hand/Hand';
 import { colors, handHeights, spacing } from '../../constants/theme';
 import { usePlayhead } from '../../hooks/usePlayhead';
+import { useTranslator } from '../../hooks/useTranslator';
 import { HAND_SIZES } from '../../lib/settings';
 import { AUDITION_TALA } from '../../store/auditionSlice';
 import { useSetting } from './useSetting';
 
 /** The hand size control, beside a hand of that size that follows the audition. */
 export function HandSizeRow() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [handSize, changeHandSize] = useSetting('handSize');
   const playhead = usePlayhead('audition');
   const options = HAND_SIZES.map((value) => ({

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { MenuRow } from '../../components/MenuRow';
 import { OptionRow } from '../../components/pickers/OptionRow';
 import { spacing } from '../../constants/theme';
 import { LanguageContext, useLanguage } from '../../hooks/useLanguage';
+import { useTranslator } from '../../hooks/useTranslator';
 import { LANGUAGES } from '../../lib/languages';
 import { useSetting } from './useSetting';
 
@@ -14,7 +14,7 @@ const NATIVE_NAMES = { en: 'English', ta: 'தமிழ்', hi: 'हिन्�
 
 /** The language setting and its picker. null follows the device. */
 export function LanguageRow() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const interfaceLanguage = useLanguage();
   const [selectedLanguage, changeLanguage] = useSetting('language');
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { RowGroup } from '../../components/RowGroup';
@@ -7,12 +6,13 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { PlaybackNotice } from '../../components/transport/PlaybackNotice';
 import { LAYERS } from '../../constants/music';
 import { spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { selectPlaybackStatus } from '../../store/playbackSlice';
 import { VolumeRow } from './VolumeRow';
 import { useSetting } from './useSetting';
 
 export function MixerSection() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const sound = useSelector((state) => state.practice.sound);
   const [isReverbOn, changeReverb] = useSetting('reverbOn', sound);
   const hasAuditionFailed = useSelector(

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { MenuRow } from '../../components/MenuRow';
@@ -9,13 +8,14 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useTranslator } from '../../hooks/useTranslator';
 import { stopAudition } from '../../store/auditionSlice';
 import { DisplaySection } from './DisplaySection';
 import { DronePitchSection } from './DronePitchSection';
 import { MixerSection } from './MixerSection';
 
 function SettingsHeader() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { isActive, stopPlayback } = usePlayback('audition');
   return (
     <TabHeader title={t('common.tabs.Settings')}>
@@ -33,7 +33,7 @@ function SettingsHeader() {
 }
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
 

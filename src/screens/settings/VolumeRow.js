@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -6,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Slider } from '../../components/Slider';
 import { MAX_VOLUME } from '../../constants/limits';
 import { colors, spacing } from '../../constants/theme';
+import { useTranslator } from '../../hooks/useTranslator';
 import { VOLUME_FIELDS } from '../../lib/settings';
 import { selectPlayingSource } from '../../store/playbackSlice';
 import { selectPlaybackConfig } from '../../store/playbackSources';
@@ -22,7 +22,7 @@ function selectIsLayerUnused(state, layer) {
 }
 
 export function VolumeRow({ layer }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [volume, changeVolume] = useSetting(VOLUME_FIELDS[layer], layer);
   const isUnused = useSelector((state) => selectIsLayerUnused(state, layer));
   const title = t(`settings.layers.${layer}`);

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
@@ -10,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableControl } from '../../../components/PressableControl';
 import { CycleStrip } from '../../../components/phrase/CycleStrip';
 import { colors, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { listLandingFixes } from '../../../lib/phrase/fixes';
 import { getLandingGrid, getStartGrid, updatePhrase } from '../../../lib/phrase/phrase';
 import { formatCyclePosition } from '../../../lib/phrase/phraseLabels';
@@ -25,7 +25,7 @@ function formatFix(t, { type, units }, fixedPhrase) {
 }
 
 function FixOptions({ onDone }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   // A snapshot, so that the options do not change while the sheet closes on the fixed phrase.
   const [phrase] = useState(useSelector(selectDraftRhythm));
@@ -58,7 +58,7 @@ function FixOptions({ onDone }) {
 
 /** Offers each change that makes the phrase land, with a picture of its result. */
 export function FixSheet({ sheetName, onOpenSheet, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <BottomSheet title={t('explorer.fix.title')} isVisible={sheetName === 'fix'} onClose={onClose}>
       <FixOptions onDone={onClose} />

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { MenuRow } from '../../../components/MenuRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
 import { useSharePhrase } from '../../../hooks/useSharePhrase';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { selectDraftName } from '../../../store/explorerSelectors';
 import { selectDraft } from '../../../store/explorerSlice';
 
 function ShareRow({ onDone }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const sharePhrase = useSharePhrase();
   const draft = useSelector(selectDraft);
   const name = useSelector(selectDraftName);
@@ -27,7 +27,7 @@ function ShareRow({ onDone }) {
 }
 
 export function MenuSheet({ sheetName, onOpenSheet, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openScreen = useOpenScreen();
   return (
     <BottomSheet

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -7,6 +6,7 @@ import { StepperRow } from '../../../components/StepperRow';
 import { CycleStrip } from '../../../components/phrase/CycleStrip';
 import { LandingNotice } from '../../../components/phrase/LandingNotice';
 import { spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { getLandingGrid, getStartGrid } from '../../../lib/phrase/phrase';
 import { selectDraftRhythm } from '../../../store/explorerSelectors';
 import { draftEdited } from '../../../store/explorerSlice';
@@ -18,7 +18,7 @@ function PositionSteppers({
   grid: { pulsesPerBeat, pulsesPerCycle },
   onChange,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const beatIndex = Math.floor(offsetPulses / pulsesPerBeat);
   const pulseIndex = offsetPulses % pulsesPerBeat;
   const createRangeProps = (index, count) => ({
@@ -76,7 +76,7 @@ function PlacementControls() {
 
 /** Sets where in the cycle the phrase starts and where it should land. */
 export function PlacementSheet({ sheetName, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <BottomSheet
       title={t('explorer.placement.title')}

@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { MenuRow } from '../../../components/MenuRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { NameSheet } from '../../../components/records/NameSheet';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { formatDefaultName } from '../../../lib/phrase/phraseLabels';
 import { selectDraftName, selectDraftRecord } from '../../../store/explorerSelectors';
 import { selectDraft } from '../../../store/explorerSlice';
@@ -13,7 +13,7 @@ import { phraseLibrary } from '../../../store/phrasesSlice';
 
 /** `saveChoice` asks whether to overwrite the draft's saved phrase; `saveName` saves a new one. */
 export function SaveSheets({ sheetName, onOpenSheet, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const record = useSelector(selectDraftRecord);
   const name = useSelector(selectDraftName);

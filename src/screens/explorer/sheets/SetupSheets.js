@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
@@ -13,6 +12,7 @@ import { PickerField } from '../../../components/pickers/PickerField';
 import { SoundControl, SpeedControl } from '../../../components/pickers/RecitationControls';
 import { TalaOptions } from '../../../components/pickers/TalaOptions';
 import { colors, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { formatNadaiName, formatTalaName } from '../../../lib/labels';
 import { REPEAT_COUNTS } from '../../../lib/phrase/phrase';
 import { isAnchoredToCycle } from '../../../lib/phrase/timing';
@@ -25,7 +25,7 @@ function getEndingDetailKey(phrase) {
 }
 
 function SetupControls({ onOpenSheet }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const draft = useSelector(selectDraft);
   const createChangeHandler = (field) => (value) => dispatch(draftEdited({ [field]: value }));
@@ -103,7 +103,7 @@ function SetupControls({ onOpenSheet }) {
 
 /** The `setup` sheet, and its `tala` and `nadai` pickers, which return to it. */
 export function SetupSheets({ sheetName, onOpenSheet, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const talaId = useSelector((state) => selectDraft(state).talaId);
   const kalai = useSelector((state) => selectDraft(state).kalai);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -8,6 +7,7 @@ import { PressableControl } from '../../../components/PressableControl';
 import { MAX_PHRASE_TEXT_SCALE } from '../../../components/phrase/TileFace';
 import { MAX_TILE_UNITS } from '../../../constants/limits';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { formatSyllable, joinLabels } from '../../../lib/labels';
 import { SYLLABLE_IDS } from '../../../lib/syllables';
 
@@ -26,7 +26,7 @@ function SyllableKey({ title, ...controlProps }) {
  * last pulse, it appends one.
  */
 export function StepEditor({ steps, onChange, onDone }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [selectedIndex, setSelectedIndex] = useState(0);
 
   const writeStep = (step) => {

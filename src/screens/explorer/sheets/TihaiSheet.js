@@ -1,5 +1,4 @@
 import { Fragment, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,6 +16,7 @@ import { MAX_TILE_COUNT } from '../../../constants/limits';
 import { colors, spacing } from '../../../constants/theme';
 import { usePlayback } from '../../../hooks/usePlayback';
 import { usePlayhead } from '../../../hooks/usePlayhead';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { hasRoomForTiles } from '../../../lib/phrase/phrase';
 import { formatTileText } from '../../../lib/phrase/phraseLabels';
 import {
@@ -32,7 +32,7 @@ import { tihaiPreviewed, tilesInserted } from '../../../store/explorerSlice';
 const SOURCE = 'tihaiPreview';
 
 function TihaiRow({ phrase, tihai, cursorBeats, onAdd }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const { isActive, startPlayback, stopPlayback } = usePlayback(SOURCE);
   const isPlaying = useSelector((state) => isActive && state.explorer.previewedTihai === tihai);
@@ -80,7 +80,7 @@ function TihaiRow({ phrase, tihai, cursorBeats, onAdd }) {
 }
 
 function TihaiList({ playhead, onAdd }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   // A snapshot, so that the list does not change while the sheet closes on the longer phrase.
   const [phrase] = useState(useSelector(selectDraftRhythm));
   const sections = useMemo(
@@ -134,7 +134,7 @@ function TihaiList({ playhead, onAdd }) {
 
 /** Lists the tihais that fill the distance to the landing, to hear or to append. */
 export function TihaiSheet({ sheetName, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const playhead = usePlayhead(SOURCE);
   const { isActive, stopPlayback } = usePlayback(SOURCE);

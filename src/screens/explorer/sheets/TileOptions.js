@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
@@ -11,6 +10,7 @@ import { StepperRow } from '../../../components/StepperRow';
 import { TileFace } from '../../../components/phrase/TileFace';
 import { MAX_TILE_UNITS } from '../../../constants/limits';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { formatNadaiName } from '../../../lib/labels';
 import { hasRoomForTiles } from '../../../lib/phrase/phrase';
 import {
@@ -26,7 +26,7 @@ import { deleteTile, shiftTile } from '../../../store/explorerThunks';
 
 /** The options of the tile at `index` of `phrase`. `onChange` receives the changed tile. */
 export function TileOptions({ phrase, index, onChange, onOpenSheet, onDone }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const tile = phrase.items[index];
   const waitPulses = listTileWaits(phrase)[index];

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { NadaiOptions } from '../../../components/pickers/NadaiOptions';
 import { OptionRow } from '../../../components/pickers/OptionRow';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { getTileSteps, setTileNadai, setTileSteps } from '../../../lib/phrase/tiles';
 import { selectDraftRhythm } from '../../../store/explorerSelectors';
 import { selectTileIndex, tileChanged } from '../../../store/explorerSlice';
@@ -11,7 +11,7 @@ import { TileOptions } from './TileOptions';
 
 /** The `tile` sheet of the tile `tileKey`, and its `tileSteps` and `tileNadai` editors. */
 export function TileSheets({ tileKey, sheetName, onOpenSheet, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const phrase = useSelector(selectDraftRhythm);
   const index = useSelector((state) => selectTileIndex(state, tileKey));

@@ -1,5 +1,4 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -7,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { MAX_PHRASE_TEXT_SCALE } from '../../../components/phrase/TileFace';
 import { colors, jatiColors, radii, spacing } from '../../../constants/theme';
 import { useOpenScreen } from '../../../hooks/useOpenScreen';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { listIntegers } from '../../../lib/numbers';
 import { useIsCompact } from '../useIsCompact';
 
@@ -36,7 +36,7 @@ function JatiIllustration() {
 }
 
 export function EmptyTimeline() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const openScreen = useOpenScreen();
   const isCompact = useIsCompact();
   const textProps = { align: 'center', maxFontSizeMultiplier: MAX_PHRASE_TEXT_SCALE };

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
@@ -7,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableControl } from '../../../components/PressableControl';
 import { TileFace } from '../../../components/phrase/TileFace';
 import { applyOpacity, colors, radii, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { formatTileNadai, formatTileText } from '../../../lib/phrase/phraseLabels';
 import { deleteTile, shiftTile } from '../../../store/explorerThunks';
 import { DELETE_DISTANCE } from './useTileSwipe';
@@ -52,7 +52,7 @@ export const TimelineTile = memo(function TimelineTile({
   registerTileView,
   onPress,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const dispatch = useDispatch();
   const face = <TileFace tile={tile} waitPulses={waitPulses} isCompact={isCompact} />;
   const label = t('explorer.tile.label', {

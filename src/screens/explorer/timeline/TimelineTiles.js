@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { MAX_PHRASE_TEXT_SCALE, TILE_GAP } from '../../../components/phrase/TileFace';
 import { MAX_TILE_COUNT } from '../../../constants/limits';
 import { colors, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { hasRoomForTiles } from '../../../lib/phrase/phrase';
 import { listTileWaits } from '../../../lib/phrase/timing';
 import { selectDraftRhythm } from '../../../store/explorerSelectors';
@@ -15,7 +15,7 @@ import { useTileFrames } from './useTileFrames';
 
 /** The draft's tiles in wrapped rows. It writes their positions to the shared value `frames`. */
 export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...tileProps }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const phrase = useSelector(selectDraftRhythm);
   const isCompact = useIsCompact();
   const tiles = phrase.items;

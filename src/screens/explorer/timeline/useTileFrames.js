@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFontScale } from '../../../hooks/useFontScale';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useIsCompact } from '../useIsCompact';
 import { measureTileFrames } from './measureTileFrames';
 
@@ -11,7 +11,7 @@ const EMPTY_MEASUREMENT = { sizeKey: null, tiles: [], frames: [] };
  * `containerProps`. `registerTileView(key, view)` is the ref callback of a tile.
  */
 export function useTileFrames(frames, tiles, tileWaits) {
-  const { language } = useTranslation().i18n;
+  const language = useLanguage();
   const fontScale = useFontScale();
   const isCompact = useIsCompact();
   const [containerWidth, setContainerWidth] = useState(0);

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { applyOpacity, colors } from '../../../constants/theme';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { formatSyllable } from '../../../lib/labels';
 import { BLOCK_INSET, BLOCK_RADIUS, LANE_HEIGHT, ROLE_COLORS } from './laneStyles';
 
@@ -29,7 +29,7 @@ export function PhraseBlock({
   isAudible = false,
   style,
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const characterWidth = CHARACTER_WIDTHS[useLanguage()];
   const color = ROLE_COLORS[groupRole];
   const texts = syllables.map((syllable) => formatSyllable(t, syllable));

@@ -1,5 +1,4 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
@@ -7,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { IndexedStack } from '../../../components/IndexedStack';
 import { colors, spacing } from '../../../constants/theme';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { countElapsedPulses, getLandingProgress } from '../../../lib/lessons/timeline';
 import { listIntegers } from '../../../lib/numbers';
 import { LaneOverview } from './LaneOverview';
@@ -53,7 +53,7 @@ function LaneStatus({ text, isLanding }) {
 
 /** The beat lane and the phrase lane of a lesson's `timeline`, following `playhead` without rendering. */
 export function TwoLanes({ timeline, playhead, isCadence }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [layoutWidth, onLayout] = useLayoutWidth();
   // The lanes hold hundreds of views, and a deferred render of them does not block input.
   const width = useDeferredValue(layoutWidth);

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { applyOpacity, colors, radii, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { calculateFacts } from '../../../lib/lessons/facts';
 import { sumNumbers } from '../../../lib/numbers';
 import { LANE_HEIGHT, ROLE_COLORS } from '../lanes/laneStyles';
@@ -36,7 +36,7 @@ function Operator({ symbol }) {
 
 /** Two `operands` joined by `operator`, and their `result`. Each is a key from calculateFacts. */
 export function EquationPicture({ timeline, operands, operator, result }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const facts = calculateFacts(timeline);
   const terms = [...operands, result].map((name) => ({
     value: facts[name],
@@ -55,7 +55,7 @@ export function EquationPicture({ timeline, operands, operator, result }) {
 }
 
 function CadenceSection({ captionKey, blocks, groupRoles }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const pulseCount = sumNumbers(blocks.map((block) => block.syllables.length));
   return (
     <View style={{ flex: pulseCount }}>

@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { colors, iconSizes, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { formatNadaiName, formatSyllables } from '../../../lib/labels';
 import { listBlocksInRange } from '../../../lib/lessons/timeline';
 import { sumNumbers } from '../../../lib/numbers';
@@ -27,7 +27,7 @@ function listSyllables(timeline, startBeat, beatCount) {
 
 /** A still excerpt of the two lanes. */
 export function LanesPicture({ timeline, startBeat, beatCount, width }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const syllables = listSyllables(timeline, startBeat, beatCount);
   return (
     <Figure label={formatSyllables(t, syllables)} style={styles.excerpt}>
@@ -43,7 +43,7 @@ export function LanesPicture({ timeline, startBeat, beatCount, width }) {
 
 /** The phrase split into words of `wordLengths` syllables. */
 export function WordsPicture({ timeline, wordLengths, width }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { syllables } = timeline.blocks[0];
   const separatorsWidth = (wordLengths.length - 1) * iconSizes.md;
   const pulseWidth = Math.min(MAX_PULSE_WIDTH, (width - separatorsWidth) / syllables.length);
@@ -70,7 +70,7 @@ export function WordsPicture({ timeline, wordLengths, width }) {
 
 /** One beat's worth of `groups` of syllables beside a `title`. What passes the beat is cut off. */
 function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const syllables = groups.flat().slice(0, pulsesPerBeat);
   return (
     <Figure label={`${title}: ${formatSyllables(t, syllables)}`} style={[styles.row, { width }]}>
@@ -91,7 +91,7 @@ function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width })
 }
 
 function BeatRows({ children }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View>
       <View style={styles.rows}>{children}</View>
@@ -101,7 +101,7 @@ function BeatRows({ children }) {
 }
 
 function ComparisonRow({ lesson, config, width }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const timeline = useTimeline(lesson, config);
   const { pulsesPerBeat } = timeline;
   return (
@@ -129,7 +129,7 @@ export function ComparisonPicture({ lesson, rows, width }) {
 
 /** The first beat as it should sound, above the same beat squeezed by a gap at its end. */
 export function AddedGapPicture({ timeline, width }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const syllables = listSyllables(timeline, 0, 1);
   return (
     <BeatRows>

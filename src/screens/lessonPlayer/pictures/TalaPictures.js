@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { getGestureColor } from '../../../lib/gestureColor';
 import { formatSyllable } from '../../../lib/labels';
 import { listMeetingBeats } from '../../../lib/lessons/timeline';
@@ -71,7 +71,7 @@ function BeatDisc({ beatIndex, caption, color, isFilled, isCaptionLowered, width
 
 /** The beats of one cycle on a loop. `highlight` is a key of BEAT_MARKERS. */
 export function CyclePicture({ timeline, highlight, width }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const language = useLanguage();
   const markers = timeline.gestures.map((_, index) => BEAT_MARKERS[highlight](t, timeline, index));
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, (width - 2 * spacing.xs) / markers.length);
@@ -95,7 +95,7 @@ export function CyclePicture({ timeline, highlight, width }) {
 
 /** The hand's pose on `beatCount` beats from the index `startBeat`. */
 export function HandsPicture({ timeline: { gestures }, startBeat, beatCount, width }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const beatIndexes = listIntegers(startBeat, startBeat + beatCount);
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, width / beatCount);
   const separator = columnWidth < MIN_ONE_LINE_CAPTION_WIDTH ? '\n' : ' ';

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { TURN_CYCLE_COUNTS } from '../../../lib/trainer/trainerOptions';
 import { useTrainerOption } from './useTrainerOption';
 
 export function ListenAndRepeatFields() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [option, changeOption] = useTrainerOption('listenAndRepeat');
   return (
     <>

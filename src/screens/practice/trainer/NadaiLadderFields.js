@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
@@ -7,12 +6,13 @@ import { Notice } from '../../../components/Notice';
 import { StepperRow } from '../../../components/StepperRow';
 import { NADAIS } from '../../../constants/music';
 import { colors, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { formatNadaiName, joinLabels } from '../../../lib/labels';
 import { isLadderActive, MAX_INTERVAL_CYCLES } from '../../../lib/trainer/trainerOptions';
 import { useTrainerOption } from './useTrainerOption';
 
 export function NadaiLadderFields() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [option, changeOption] = useTrainerOption('nadaiLadder');
   const hasRepeatTurns = useSelector((state) => state.trainer.listenAndRepeat.isOn);
   const { nadais } = option;

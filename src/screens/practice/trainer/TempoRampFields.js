@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
@@ -6,12 +5,13 @@ import { Notice } from '../../../components/Notice';
 import { StepperRow } from '../../../components/StepperRow';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../../constants/limits';
 import { colors } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { MAX_INTERVAL_CYCLES, MAX_RAMP_STEP_BPM } from '../../../lib/trainer/trainerOptions';
 import { RangeField } from './RangeField';
 import { useTrainerOption } from './useTrainerOption';
 
 function RampSummary({ targetBpm }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const tempoBpm = useSelector((state) => state.practice.tempoBpm);
   if (targetBpm === tempoBpm) {
     return (
@@ -33,7 +33,7 @@ function RampSummary({ targetBpm }) {
 }
 
 export function TempoRampFields() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [option, changeOption] = useTrainerOption('tempoRamp');
   return (
     <>

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { MAX_TIMER_MINUTES } from '../../../lib/trainer/trainerOptions';
 import { RangeField } from './RangeField';
 import { useTrainerOption } from './useTrainerOption';
 
 export function TimerFields() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [option, changeOption] = useTrainerOption('timer');
   return (
     <RangeField

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { applyOpacity, colors, radii, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { useTrainerOption } from './useTrainerOption';
 
 /** The switch of the Trainer option `name`. Its `children` show while it is on. */
 export function TrainerOption({ name, icon, children }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [{ isOn }, changeOption] = useTrainerOption(name);
   return (
     <View style={[styles.option, isOn && styles.enabledOption]}>

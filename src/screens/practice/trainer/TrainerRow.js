@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
@@ -6,6 +5,7 @@ import { surfaceStyles } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { PressableControl } from '../../../components/PressableControl';
 import { colors, spacing } from '../../../constants/theme';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { listEnabledOptions } from '../../../lib/trainer/trainerOptions';
 import { RemainingTime } from './RemainingTime';
 
@@ -17,7 +17,7 @@ function formatSummary(t, optionNames) {
 
 /** Opens the Trainer, and shows what is on and the time left. */
 export function TrainerRow({ playhead, onPress }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const options = useSelector((state) => state.trainer);
   const optionNames = listEnabledOptions(options);
   const summary = formatSummary(t, optionNames);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { ListenAndRepeatFields } from './ListenAndRepeatFields';
 import { NadaiLadderFields } from './NadaiLadderFields';
 import { TempoRampFields } from './TempoRampFields';
@@ -8,7 +8,7 @@ import { TimerFields } from './TimerFields';
 import { TrainerOption } from './TrainerOption';
 
 export function TrainerSheet({ isVisible, onClose }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <BottomSheet
       title={t('trainer.title')}
