@@ -70,7 +70,7 @@ test('changes the nadai by touch, on the beat after the wait that it shows', asy
   await getTiles(page).nth(1).tap();
   await getButton(page, 'Nadai from here: No change').tap();
   await selectOption(page, 'Tisra, 3 per beat');
-  await expect(page.getByText('This tile waits 2 pulses for the next beat')).toBeVisible();
+  await expect(page.getByText('Waits 2 pulses for the next beat')).toBeVisible();
   await closeSheet(page, 'Tile 2');
 
   await startPlayback(page);
@@ -89,6 +89,17 @@ test('writes a tile’s own syllables and gaps on the keypad', async ({ page }) 
     await getButton(page, key).tap();
 
   await expect(getTiles(page)).toHaveAccessibleName('5 units: di , gi na tom');
+});
+
+test('scrolls the pulses of a long tile to the one that the keypad sets', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await importPhraseText(page, '(32)');
+  await getTiles(page).tap();
+  await getButton(page, 'Syllables and gaps').tap();
+
+  await tapRepeatedly(page, 'Gap', 24);
+
+  await expect(page.getByRole('radio', { name: 'Pulse 25: Gap' })).toBeInViewport({ ratio: 1 });
 });
 
 test('duplicates a lengthened rest', async ({ page }) => {

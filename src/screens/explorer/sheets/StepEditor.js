@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { PressableControl } from '../../../components/PressableControl';
 import { MAX_PHRASE_TEXT_SCALE } from '../../../components/phrase/TileFace';
 import { MAX_TILE_UNITS } from '../../../constants/limits';
@@ -10,6 +9,7 @@ import { colors, radii, spacing } from '../../../constants/theme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { formatSyllable, joinLabels } from '../../../lib/labels';
 import { SYLLABLE_IDS } from '../../../lib/syllables';
+import { PulseGrid } from './PulseGrid';
 
 function SyllableKey({ title, ...controlProps }) {
   return (
@@ -40,28 +40,9 @@ export function StepEditor({ steps, onChange, onDone }) {
   };
   const isPastLimit = selectedIndex === MAX_TILE_UNITS;
 
-  const renderPulse = (index, title, label) => (
-    <Chip
-      key={index}
-      title={title}
-      label={label}
-      isSelected={index === selectedIndex}
-      onPress={() => setSelectedIndex(index)}
-      style={[styles.pulse, index !== selectedIndex && styles.unselectedPulse]}
-    />
-  );
-
   return (
     <>
-      <View role="radiogroup" aria-label={t('explorer.tile.ownSyllables')} style={styles.row}>
-        {steps.map((step, index) => {
-          const text = step === null ? t('explorer.steps.gap') : formatSyllable(t, step);
-          const label = t('explorer.steps.pulse', { pulseNumber: index + 1, text });
-          return renderPulse(index, formatSyllable(t, step), label);
-        })}
-        {steps.length < MAX_TILE_UNITS &&
-          renderPulse(steps.length, '+', t('explorer.steps.newPulse'))}
-      </View>
+      <PulseGrid steps={steps} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
       <AppText variant="secondary" color={colors.bodyText} style={styles.hint}>
         {joinLabels(
           t('explorer.unitCount', { count: steps.length }),
@@ -105,8 +86,6 @@ export function StepEditor({ steps, onChange, onDone }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  pulse: { paddingHorizontal: spacing.xs },
-  unselectedPulse: { backgroundColor: colors.screenBackground },
   hint: { paddingVertical: spacing.xs },
   // Four keys per row.
   syllableKey: {

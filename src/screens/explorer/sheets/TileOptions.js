@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
+import { Icon } from '../../../components/Icon';
 import { MenuRow } from '../../../components/MenuRow';
 import { Notice } from '../../../components/Notice';
+import { PressableControl } from '../../../components/PressableControl';
 import { RowGroup } from '../../../components/RowGroup';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StepperRow } from '../../../components/StepperRow';
-import { TileFace } from '../../../components/phrase/TileFace';
+import { MAX_PHRASE_TEXT_SCALE, TileFace } from '../../../components/phrase/TileFace';
 import { MAX_TILE_UNITS } from '../../../constants/limits';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useTranslator } from '../../../hooks/useTranslator';
@@ -23,6 +25,24 @@ import {
 import { listTileWaits } from '../../../lib/phrase/timing';
 import { tilesInserted } from '../../../store/explorerSlice';
 import { deleteTile, shiftTile } from '../../../store/explorerThunks';
+
+/** The caption tells the arrow apart from one that selects the neighbouring tile. */
+function MoveButton({ icon, ...controlProps }) {
+  const t = useTranslator();
+  return (
+    <PressableControl style={styles.moveButton} {...controlProps}>
+      <Icon name={icon} />
+      <AppText
+        variant="diagram"
+        weight="bold"
+        color={colors.bodyText}
+        maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
+      >
+        {t('explorer.tile.move')}
+      </AppText>
+    </PressableControl>
+  );
+}
 
 /** The options of the tile at `index` of `phrase`. `onChange` receives the changed tile. */
 export function TileOptions({ phrase, index, onChange, onOpenSheet, onDone }) {
@@ -44,7 +64,7 @@ export function TileOptions({ phrase, index, onChange, onOpenSheet, onDone }) {
   return (
     <>
       <View style={styles.preview}>
-        <IconButton
+        <MoveButton
           icon="arrow-back"
           label={t('explorer.tile.moveEarlier')}
           isDisabled={index === 0}
@@ -53,7 +73,7 @@ export function TileOptions({ phrase, index, onChange, onOpenSheet, onDone }) {
         <View style={styles.face}>
           <TileFace tile={tile} />
         </View>
-        <IconButton
+        <MoveButton
           icon="arrow-forward"
           label={t('explorer.tile.moveLater')}
           isDisabled={index === phrase.items.length - 1}
@@ -119,11 +139,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    padding: spacing.md,
+    padding: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.screenBackground,
   },
+  moveButton: {
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.controlBackground,
+  },
   face: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, minWidth: '48%' },
 });
