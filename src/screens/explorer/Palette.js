@@ -58,7 +58,7 @@ function TextButton({ title, label = title, color, style, ...controlProps }) {
   return (
     <PressableControl
       label={label}
-      style={[surfaceStyles.control, styles.button, style]}
+      style={[surfaceStyles.control, styles.button, styles.textButton, style]}
       {...controlProps}
     >
       <AppText
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: spacing.xs,
   },
+  textButton: { paddingHorizontal: 5 },
   text: { flexShrink: 1 },
   restButton: {
     borderStyle: 'dashed',

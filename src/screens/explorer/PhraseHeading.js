@@ -45,14 +45,13 @@ export const PhraseHeading = memo(function PhraseHeading({ onOpenSheet }) {
           onPress={() => onOpenSheet('setup')}
           style={styles.setup}
         >
-          <SummaryText
-            variant="control"
-            maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
-            style={styles.text}
-          >
-            {summary}
-          </SummaryText>
-          <Icon name="chevron-down" size="sm" color={colors.actionFill} />
+          {/* The chevron is inline, so that it follows the last word of a summary that wraps. */}
+          <AppText variant="control" maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}>
+            <SummaryText variant="control" maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}>
+              {`${summary}\u00a0`}
+            </SummaryText>
+            <Icon name="chevron-down" size="sm" color={colors.actionFill} style={styles.chevron} />
+          </AppText>
         </PressableControl>
         <PressableControl
           label={t('explorer.clear')}
@@ -82,17 +81,15 @@ export const PhraseHeading = memo(function PhraseHeading({ onOpenSheet }) {
 
 const styles = StyleSheet.create({
   // Extends into the top padding of the heading's touch targets.
-  name: { marginTop: 10, marginBottom: -spacing.sm, marginHorizontal: spacing.md },
+  name: { marginTop: 10, marginBottom: -6, marginHorizontal: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center' },
   setup: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+    justifyContent: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     paddingVertical: 7,
   },
-  text: { flexShrink: 1 },
+  chevron: { verticalAlign: 'middle' },
   clearButton: { alignItems: 'flex-end', justifyContent: 'center' },
 });

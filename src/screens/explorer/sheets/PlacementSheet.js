@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { surfaceStyles } from '../../../components/Card';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { StepperRow } from '../../../components/StepperRow';
 import { CycleStrip } from '../../../components/phrase/CycleStrip';
 import { LandingNotice } from '../../../components/phrase/LandingNotice';
-import { spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { getLandingGrid, getStartGrid } from '../../../lib/phrase/phrase';
 import { selectDraftRhythm } from '../../../store/explorerSelectors';
@@ -33,7 +34,7 @@ function PositionSteppers({
       : t(`explorer.placement.${name}Offset`, { count: offsetPulses });
 
   return (
-    <View style={styles.steppers}>
+    <View style={[surfaceStyles.control, styles.steppers]}>
       <SectionLabel title={t(`explorer.placement.${name}`)} detail={offsetText} />
       <StepperRow
         title={t('explorer.placement.beat')}
@@ -89,5 +90,9 @@ export function PlacementSheet({ sheetName, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  steppers: { gap: spacing.xs },
+  steppers: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.screenBackground,
+  },
 });

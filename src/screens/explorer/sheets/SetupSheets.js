@@ -146,5 +146,5 @@ export function SetupSheets({ sheetName, onOpenSheet, onClose }) {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  toggle: { flexGrow: 1, minWidth: '45%' },
+  toggle: { flexGrow: 1, minWidth: '48%' },
 });

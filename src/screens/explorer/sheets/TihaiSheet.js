@@ -160,7 +160,7 @@ export function TihaiSheet({ sheetName, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, padding: spacing.md, backgroundColor: colors.screenBackground },
+  row: { gap: spacing.sm, padding: spacing.md, backgroundColor: colors.screenBackground },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });
