@@ -5,6 +5,7 @@ import { PressableControl } from '../../components/PressableControl';
 import { SectionLabel } from '../../components/SectionLabel';
 import { DRONE_PITCHES } from '../../constants/music';
 import { colors, spacing } from '../../constants/theme';
+import { LanguageContext } from '../../hooks/useLanguage';
 import { useTranslator } from '../../hooks/useTranslator';
 import { joinLabels } from '../../lib/labels';
 import { KATTAI_NAMES } from '../../lib/settings';
@@ -24,20 +25,23 @@ function PitchOption({ pitch, isSelected, onPress }) {
       onPress={onPress}
       style={[surfaceStyles.control, styles.option, isSelected && styles.selectedOption]}
     >
-      <AppText
-        variant="value"
-        color={isSelected ? colors.actionText : colors.titleText}
-        maxFontSizeMultiplier={1.5}
-      >
-        {pitch}
-      </AppText>
-      <AppText
-        variant="diagram"
-        color={isSelected ? colors.actionText : colors.bodyText}
-        maxFontSizeMultiplier={1.5}
-      >
-        {KATTAI_NAMES[pitch]}
-      </AppText>
+      {/* Latin in every language. One font keeps whole and half kattais on one baseline. */}
+      <LanguageContext value="en">
+        <AppText
+          variant="value"
+          color={isSelected ? colors.actionText : colors.titleText}
+          maxFontSizeMultiplier={1.5}
+        >
+          {pitch}
+        </AppText>
+        <AppText
+          variant="diagram"
+          color={isSelected ? colors.actionText : colors.bodyText}
+          maxFontSizeMultiplier={1.5}
+        >
+          {KATTAI_NAMES[pitch]}
+        </AppText>
+      </LanguageContext>
     </PressableControl>
   );
 }

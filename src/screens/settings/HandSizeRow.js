@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Hand } from '../../components/hand/Hand';
 import { colors, handHeights, spacing } from '../../constants/theme';
+import { useHandHeight } from '../../hooks/useHandHeight';
 import { usePlayhead } from '../../hooks/usePlayhead';
 import { useTranslator } from '../../hooks/useTranslator';
 import { HAND_SIZES } from '../../lib/settings';
@@ -13,6 +14,7 @@ import { useSetting } from './useSetting';
 export function HandSizeRow() {
   const t = useTranslator();
   const [handSize, changeHandSize] = useSetting('handSize');
+  const handHeight = useHandHeight();
   const playhead = usePlayhead('audition');
   const options = HAND_SIZES.map((value) => ({
     value,
@@ -36,11 +38,7 @@ export function HandSizeRow() {
         />
       </View>
       <View testID="hand-sample" style={styles.sample}>
-        <Hand
-          gestures={AUDITION_TALA.gestures}
-          playhead={playhead}
-          height={handHeights[handSize]}
-        />
+        <Hand gestures={AUDITION_TALA.gestures} playhead={playhead} height={handHeight} />
       </View>
     </View>
   );
