@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii } from '../../constants/theme';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -6,16 +6,27 @@ import { IconButton } from '../IconButton';
 import { PressableControl } from '../PressableControl';
 
 const BUTTON_SIZE = 72;
+// On a narrower phone the button is smaller, so that the tempo buttons beside it do not touch.
+const FULL_SIZE_WINDOW_WIDTH = 360;
+const NARROW_BUTTON_SIZE = 60;
 
 /** Starts and stops `source`, a key of PLAYBACK_SOURCES. */
 export function PlayButton({ source, isDisabled = false }) {
   const t = useTranslator();
   const { status, isActive, startPlayback, stopPlayback } = usePlayback(source);
+  const isNarrow = useWindowDimensions().width < FULL_SIZE_WINDOW_WIDTH;
+  const buttonStyle = [styles.button, isNarrow && styles.narrowButton];
 
   if (status === 'loading') {
+    // `isDisabled` would dim the spinner.
     return (
-      <PressableControl isDisabled aria-busy label={t('playback.loading')} style={styles.button}>
-        <ActivityIndicator aria-hidden color={colors.actionText} />
+      <PressableControl
+        disabled
+        aria-busy
+        label={t('playback.loading')}
+        style={[buttonStyle, styles.loadingButton]}
+      >
+        <ActivityIndicator aria-hidden color={colors.actionFill} />
       </PressableControl>
     );
   }
@@ -27,7 +38,7 @@ export function PlayButton({ source, isDisabled = false }) {
       label={t(isActive ? 'playback.stop' : 'playback.play')}
       isDisabled={isDisabled && !isActive}
       onPress={isActive ? stopPlayback : startPlayback}
-      style={[styles.button, isActive ? styles.stopButton : styles.playButton]}
+      style={[buttonStyle, isActive ? styles.stopButton : styles.playButton]}
     />
   );
 }
@@ -40,7 +51,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.actionFill,
   },
+  narrowButton: { width: NARROW_BUTTON_SIZE, height: NARROW_BUTTON_SIZE },
+  loadingButton: { backgroundColor: colors.actionTint },
   // Moves the triangle's centroid to the centre of the circle.
   playButton: { paddingLeft: 4 },
-  stopButton: { borderRadius: radii.sheet },
+  stopButton: { borderRadius: radii.card },
 });

@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.cardBackground,
-    boxShadow: `0 -1px 0 ${colors.outlineColor}`,
+    // An outline, and a fade that separates the bar from the cards that scroll under it.
+    boxShadow: `0 -1px 0 ${colors.outlineColor}, 0 -5px 6px ${colors.screenBackground}`,
   },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tempoControls: { flex: 1 },
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 2,
+    gap: 6,
   },
   // Keeps the thumb clear of the system's edge swipe.
   slider: { marginLeft: spacing.md, marginRight: spacing.xs },
