@@ -101,6 +101,12 @@ test("the grid follows the ladder's nadai", async ({ page }) => {
   await expect(getGridPulses(page)).toHaveCount(24);
 });
 
+test('the speeds show no pulse count while the ladder sets the nadai', async ({ page }) => {
+  await playWithOption(page, 'Nadai ladder');
+
+  await expect(page.getByRole('radio', { name: 'First speed' })).toHaveText('1st speed');
+});
+
 test('an empty ladder is explained', async ({ page }) => {
   await enableOption(page, 'Nadai ladder');
 

@@ -3,19 +3,20 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { countPulsesPerBeat } from '../../lib/engineConfig';
 import { SegmentedControl } from '../SegmentedControl';
 
-/** First or second speed. Schools number speeds differently, so each shows its pulses per beat. */
+/**
+ * First or second speed. Schools number speeds differently, so each shows its pulses per beat,
+ * unless `nadai` is null.
+ */
 export function SpeedControl({ nadai, speed, ...controlProps }) {
   const t = useTranslator();
   const options = SPEEDS.map((value) => {
+    const title = t(`music.shortSpeeds.${value}`);
+    const label = t(`music.speeds.${value}`);
+    if (nadai === null) return { value, title, label };
     const caption = t('music.pulsesPerBeat', {
       pulseCount: countPulsesPerBeat({ nadai, speed: value }),
     });
-    return {
-      value,
-      caption,
-      title: t(`music.shortSpeeds.${value}`),
-      label: `${t(`music.speeds.${value}`)}, ${caption}`,
-    };
+    return { value, title, caption, label: `${label}, ${caption}` };
   });
   return (
     <SegmentedControl label={t('music.speed')} options={options} value={speed} {...controlProps} />

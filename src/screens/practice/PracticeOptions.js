@@ -5,6 +5,7 @@ import { SoundControl, SpeedControl } from '../../components/pickers/RecitationC
 import { PHRASE_MODES } from '../../constants/music';
 import { spacing } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
+import { isLadderActive } from '../../lib/trainer/trainerOptions';
 import { practiceChanged } from '../../store/practiceSlice';
 
 /** The phrase mode, speed, sound and drone controls. */
@@ -13,6 +14,7 @@ export function PracticeOptions() {
   const dispatch = useDispatch();
   const phraseMode = useSelector((state) => state.practice.phraseMode);
   const nadai = useSelector((state) => state.practice.nadai);
+  const hasLadder = useSelector((state) => isLadderActive(state.trainer.nadaiLadder));
   const speed = useSelector((state) => state.practice.speed);
   const sound = useSelector((state) => state.practice.sound);
   const droneOn = useSelector((state) => state.practice.droneOn);
@@ -35,7 +37,7 @@ export function PracticeOptions() {
         style={styles.narrowControl}
       />
       <SpeedControl
-        nadai={nadai}
+        nadai={hasLadder ? null : nadai}
         speed={speed}
         onChange={createChangeHandler('speed')}
         style={styles.wideControl}
@@ -52,6 +54,6 @@ export function PracticeOptions() {
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // Two aligned columns; a control whose text does not fit wraps onto its own row.
-  wideControl: { flexGrow: 1, flexShrink: 1, minWidth: '61%' },
-  narrowControl: { flexGrow: 1, flexShrink: 1, minWidth: '36.5%' },
+  wideControl: { flexGrow: 1, flexShrink: 1, minWidth: '62%' },
+  narrowControl: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },
 });
