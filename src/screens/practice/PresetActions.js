@@ -24,7 +24,7 @@ function SavePresetSheet({ isVisible, onClose }) {
   const trainer = useSelector((state) => state.trainer);
   return (
     <NameSheet
-      title={t('presets.save')}
+      title={t('presets.saveTitle')}
       isVisible={isVisible}
       initialName={suggestPresetName(t, config)}
       library={presetLibrary}

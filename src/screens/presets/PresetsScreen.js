@@ -39,6 +39,7 @@ export function PresetsScreen() {
           <EmptyListView
             icon="bookmark-outline"
             title={t('presets.empty')}
+            detail={t('presets.emptyDetail')}
             action={{ title: t('presets.openPractice'), onPress: () => openScreen('Practice') }}
           />
         }
