@@ -73,6 +73,7 @@ export function TalaOptions({ talaId, kalai, onChange, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  families: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  family: { flexGrow: 1, minWidth: '21%' },
+  families: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // The narrow padding fits four names in a row on a 320-point screen.
+  family: { flexGrow: 1, minWidth: '21%', paddingHorizontal: spacing.xs },
 });
