@@ -181,5 +181,11 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, minWidth: 0, paddingVertical: 9 },
   content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineColor,
+  },
 });

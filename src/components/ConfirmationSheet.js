@@ -30,5 +30,6 @@ export function ConfirmationSheet({ message, confirmTitle, onConfirm, onClose, .
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.md },
-  button: { flexGrow: 1, flexShrink: 1 },
+  // Equal halves; a title that needs more stacks the buttons.
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
 });

@@ -30,7 +30,13 @@ function Segment({ title, label = title, caption, icon, isSelected, role, onPres
             {title}
           </AppText>
           {caption && (
-            <AppText variant="diagram" color={color} align="center" style={styles.caption}>
+            <AppText
+              variant="diagram"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              color={color}
+              align="center"
+              style={styles.caption}
+            >
               {caption}
             </AppText>
           )}

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  stepper: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
-  value: { minWidth: 80, flexShrink: 1 },
+  stepper: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
+  value: { minWidth: 72, flexShrink: 1 },
 });

@@ -34,6 +34,8 @@ export function OptionRow({ title, detail, isSelected, onPress, children }) {
 
 const styles = StyleSheet.create({
   row: {
+    // As high without the check mark as with it.
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { colors, radii, spacing, typography } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { useTranslator } from '../../hooks/useTranslator';
 import { countNameLength } from '../../lib/names';
@@ -15,6 +16,7 @@ import { IconButton } from '../IconButton';
 export function NameField({ text, errorText, hintText, onChangeText, onSubmit }) {
   const t = useTranslator();
   const { fontFamily, fontSize } = useTextStyle('body', 'regular', text);
+  const scale = Math.min(useFontScale(), typography.body.maxScale);
   const inputRef = useRef(null);
   const messageColor = errorText ? colors.errorText : colors.bodyText;
   const messageText = errorText ?? hintText;
@@ -44,13 +46,13 @@ export function NameField({ text, errorText, hintText, onChangeText, onSubmit })
           enterKeyHint="done"
           submitBehavior="submit"
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={typography.body.maxScale}
+          allowFontScaling={false}
           cursorColor={colors.actionFill}
           selectionColor={colors.textSelection}
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={onSubmit}
-          style={[styles.input, { fontFamily, fontSize }]}
+          style={[styles.input, { fontFamily, fontSize: fontSize * scale }]}
         />
         {text !== '' && (
           <IconButton
