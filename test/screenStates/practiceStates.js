@@ -53,6 +53,10 @@ export const PRACTICE_STATES = {
     storePractice({ talaId: 'sankirnaDhruva', kalai: 2 }),
     playFor(32.1),
   ),
+  'practice-options': definePracticeState(
+    storePractice({ speed: 'second' }, { listenAndRepeat: {} }),
+    scrollToEnd(),
+  ),
   'practice-paused': definePracticeState({}, playFor(1), callDevice('interrupt')),
   'practice-failed': definePracticeState(
     {},
@@ -78,6 +82,11 @@ export const PRACTICE_STATES = {
   ),
   'trainer-sheet-warnings': definePracticeState(
     storePractice({}, { tempoRamp: { targetBpm: 60 }, nadaiLadder: { nadais: [] }, timer: {} }),
+    openField('trainer.title'),
+    scrollToEnd(),
+  ),
+  'trainer-ladder': definePracticeState(
+    storePractice({}, { nadaiLadder: {} }),
     openField('trainer.title'),
     scrollToEnd(),
   ),

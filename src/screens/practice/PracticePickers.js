@@ -46,6 +46,7 @@ export function PracticePickers({ onOpenTrainer }) {
         title={t('music.nadai')}
         value={hasLadder ? t('trainer.nadaiLadder.nadaiValue') : formatNadaiName(t, nadai)}
         count={hasLadder ? null : nadai}
+        style={styles.field}
         onPress={hasLadder ? onOpenTrainer : () => setOpenSheetName('nadai')}
       />
       <PickerField
@@ -55,6 +56,7 @@ export function PracticePickers({ onOpenTrainer }) {
             ? t('trainer.nadaiLadder.phraseValue')
             : t('music.syllableCount', { count: phraseLength })
         }
+        style={styles.field}
         onPress={hasLadderPhrase ? onOpenTrainer : () => setOpenSheetName('phrase')}
       />
 
@@ -92,4 +94,5 @@ const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // Takes the spare width whatever its text, so that choosing a tala moves no field.
   talaField: { flexGrow: 20, flexBasis: '33%' },
+  field: { minWidth: '26%' },
 });

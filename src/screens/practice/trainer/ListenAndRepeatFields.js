@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { spacing } from '../../../constants/theme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { TURN_CYCLE_COUNTS } from '../../../lib/trainer/trainerOptions';
 import { useTrainerOption } from './useTrainerOption';
@@ -31,5 +32,5 @@ export function ListenAndRepeatFields() {
 }
 
 const styles = StyleSheet.create({
-  switchRow: { paddingVertical: 0 },
+  switchRow: { paddingTop: spacing.xs, paddingBottom: 0 },
 });

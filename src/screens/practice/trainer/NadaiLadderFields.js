@@ -72,6 +72,7 @@ export function NadaiLadderFields() {
 }
 
 const styles = StyleSheet.create({
-  nadais: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  nadai: { flexGrow: 1, maxWidth: '25%' },
+  nadais: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Four columns: seven targets in one row do not fit a 360-point screen.
+  nadai: { flexGrow: 1, flexBasis: '20%' },
 });

@@ -9,6 +9,9 @@ import { useTranslator } from '../../../hooks/useTranslator';
 import { listEnabledOptions } from '../../../lib/trainer/trainerOptions';
 import { RemainingTime } from './RemainingTime';
 
+// The title, the summary and the timer share one row.
+const MAX_TEXT_SCALE = 1.4;
+
 function formatSummary(t, optionNames) {
   if (optionNames.length === 0) return t('trainer.off');
   if (optionNames.length === 1) return t(`trainer.${optionNames[0]}.title`);
@@ -30,8 +33,16 @@ export function TrainerRow({ playhead, onPress }) {
       style={[surfaceStyles.control, styles.row]}
     >
       <Icon name="barbell" color={color} />
-      <AppText variant="value">{t('trainer.title')}</AppText>
-      <AppText variant="secondary" color={colors.bodyText} align="right" style={styles.summary}>
+      <AppText variant="value" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {t('trainer.title')}
+      </AppText>
+      <AppText
+        variant="secondary"
+        color={colors.bodyText}
+        align="right"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={styles.summary}
+      >
         {summary}
       </AppText>
       {options.timer.isOn && <RemainingTime minutes={options.timer.minutes} playhead={playhead} />}
@@ -41,6 +52,12 @@ export function TrainerRow({ playhead, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+  },
   summary: { flex: 1 },
 });
