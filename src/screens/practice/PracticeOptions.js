@@ -54,6 +54,6 @@ export function PracticeOptions() {
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // Two aligned columns; a control whose text does not fit wraps onto its own row.
-  wideControl: { flexGrow: 1, flexShrink: 1, minWidth: '62%' },
-  narrowControl: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },
+  wideControl: { flexGrow: 1, flexShrink: 1, minWidth: '63%' },
+  narrowControl: { flexGrow: 1, flexShrink: 1, minWidth: '34%' },
 });
