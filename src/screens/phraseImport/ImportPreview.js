@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -8,25 +7,24 @@ import { SummaryText } from '../../components/SummaryText';
 import { CycleStrip } from '../../components/phrase/CycleStrip';
 import { LandingNotice } from '../../components/phrase/LandingNotice';
 import { PhraseSummary } from '../../components/phrase/PhraseSummary';
-import { TILE_GAP, TileFace } from '../../components/phrase/TileFace';
+import { MAX_PHRASE_TEXT_SCALE, TILE_GAP, TileFace } from '../../components/phrase/TileFace';
 import { spacing } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatPhraseSetup, formatTextError } from '../../lib/phrase/phraseLabels';
-import { parsePhraseText } from '../../lib/phrase/text/phraseText';
 import { listTileWaits } from '../../lib/phrase/timing';
-import { selectDraft } from '../../store/explorerSlice';
 
-/** Shows the phrase that `text` would import, or what is wrong with it. */
-export const ImportPreview = memo(function ImportPreview({ text }) {
+/** Shows a result of parsePhraseText: the `phrase` and `name` to import, or the `error`. */
+export const ImportPreview = memo(function ImportPreview({ phrase, name, error }) {
   const t = useTranslator();
-  const { phrase, name, error } = parsePhraseText(text, useSelector(selectDraft));
   if (error) return <Notice variant="error" title={formatTextError(t, error)} />;
 
   const tileWaits = listTileWaits(phrase);
   return (
     <Card testID="import-preview" style={styles.card}>
       {name && <AppText variant="heading">{name}</AppText>}
-      <SummaryText variant="control">{formatPhraseSetup(t, phrase)}</SummaryText>
+      <SummaryText variant="control" maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}>
+        {formatPhraseSetup(t, phrase)}
+      </SummaryText>
       <CycleStrip phrase={phrase} />
       <PhraseSummary phrase={phrase} />
       <LandingNotice phrase={phrase} />

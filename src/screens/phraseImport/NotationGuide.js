@@ -6,17 +6,22 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useTranslator } from '../../hooks/useTranslator';
+import { formatSyllable, formatSyllables } from '../../lib/labels';
 
 // With less room than this, a description moves under its example.
 const MIN_DESCRIPTION_WIDTH = 150;
-const RULE_EXAMPLES = {
-  separator: 'ta ka | ta',
-  jati: '5',
-  gap: 'tam , ;',
-  rest: '(3)',
-  nadai: '@4',
-  repeat: '5 x3',
-};
+
+/** Returns the example of each rule, with its syllables in the script of the interface language. */
+function formatRuleExamples(t) {
+  return {
+    separator: `${formatSyllables(t, ['ta', 'ka'])} | ${formatSyllable(t, 'ta')}`,
+    jati: '5',
+    gap: `${formatSyllable(t, 'tam')} , ;`,
+    rest: '(3)',
+    nadai: '@4',
+    repeat: '5 x3',
+  };
+}
 
 export const NotationGuide = memo(function NotationGuide() {
   const t = useTranslator();
@@ -25,7 +30,7 @@ export const NotationGuide = memo(function NotationGuide() {
     <>
       <SectionLabel title={t('explorer.import.guide')} />
       <Card style={styles.card}>
-        {Object.entries(RULE_EXAMPLES).map(([rule, example]) => (
+        {Object.entries(formatRuleExamples(t)).map(([rule, example]) => (
           <View key={rule} accessible style={styles.rule}>
             <View style={styles.example}>
               <AppText variant="control" color={colors.phraseHighlight} maxFontSizeMultiplier={1.3}>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, TextInput, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
@@ -10,6 +10,7 @@ import { colors, MIN_TARGET_SIZE, spacing, typography } from '../../constants/th
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { useTranslator } from '../../hooks/useTranslator';
+import { formatSyllables } from '../../lib/labels';
 import { parsePhraseText } from '../../lib/phrase/text/phraseText';
 import { formatTiles } from '../../lib/phrase/text/tileNotation';
 import { importTextChanged, selectDraft } from '../../store/explorerSlice';
@@ -18,9 +19,14 @@ import { toastShown } from '../../store/toastsSlice';
 import { ImportPreview } from './ImportPreview';
 import { NotationGuide } from './NotationGuide';
 
-const EXAMPLE_TEXT = '5 | tam , , | ta di , gi na tom | (2)';
 // A half-typed syllable is not reported as a fault while the typing goes on.
 const PREVIEW_DELAY_MS = 500;
+
+function formatExampleText(t) {
+  const karvai = formatSyllables(t, ['tam', null, null]);
+  const jati = formatSyllables(t, ['ta', 'ka', 'di', 'mi']);
+  return `5 | ${karvai} | ${jati} | (2)`;
+}
 
 export function PhraseImportScreen() {
   const t = useTranslator();
@@ -30,6 +36,10 @@ export function PhraseImportScreen() {
   const text = useSelector((state) => state.explorer.importText);
   const fontStyle = useTextStyle('body', 'regular', text);
   const [previewText, setPreviewText] = useState(text);
+  const preview = useMemo(
+    () => (previewText.trim() === '' ? null : parsePhraseText(previewText, draft)),
+    [previewText, draft],
+  );
   const changeText = (newText) => dispatch(importTextChanged(newText));
 
   useEffect(() => {
@@ -100,14 +110,19 @@ export function PhraseImportScreen() {
               cursorColor={colors.actionFill}
               selectionColor={colors.textSelection}
               maxFontSizeMultiplier={typography.body.maxScale}
-              placeholder={EXAMPLE_TEXT}
+              placeholder={formatExampleText(t)}
               placeholderTextColor={colors.captionText}
               value={text}
               onChangeText={changeText}
-              style={[surfaceStyles.control, fontStyle, styles.input]}
+              style={[
+                surfaceStyles.control,
+                fontStyle,
+                styles.input,
+                preview?.error && styles.invalidInput,
+              ]}
             />
           </View>
-          {previewText.trim() !== '' && <ImportPreview text={previewText} />}
+          {preview && <ImportPreview {...preview} />}
           <NotationGuide />
         </ScreenScrollView>
       </Screen>
@@ -136,4 +151,5 @@ const styles = StyleSheet.create({
     color: colors.titleText,
     verticalAlign: 'top',
   },
+  invalidInput: { borderColor: colors.errorText },
 });
