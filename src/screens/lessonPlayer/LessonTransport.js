@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { ToggleSegment } from '../../components/SegmentedControl';
@@ -12,6 +12,9 @@ import {
   selectIsListenAndRepeatOn,
   selectLessonTempo,
 } from '../../store/lessonSlice';
+
+// On narrower screens the toggle's title does not fit beside the tempo readout.
+const MIN_WIDE_LAYOUT_WIDTH = 360;
 
 function TempoLimit({ tempoBpm }) {
   return (
@@ -27,11 +30,13 @@ export function LessonTransport({ lesson }) {
   const dispatch = useDispatch();
   const tempoBpm = useSelector(selectLessonTempo);
   const isListenAndRepeatOn = useSelector(selectIsListenAndRepeatOn);
+  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
+  const readout = <TempoReadout tempoBpm={tempoBpm} />;
   return (
     <View style={styles.transport}>
       <View style={styles.flexible}>
         <View style={styles.row}>
-          <TempoReadout tempoBpm={tempoBpm} />
+          {isWide && readout}
           <ToggleSegment
             title={t('lessons.listenAndRepeat')}
             isOn={isListenAndRepeatOn}
@@ -39,8 +44,8 @@ export function LessonTransport({ lesson }) {
             style={styles.flexible}
           />
         </View>
-        <View style={styles.row}>
-          <TempoLimit tempoBpm={lesson.tempoMin} />
+        <View style={[styles.row, !isWide && styles.narrowTempoRow]}>
+          {isWide ? <TempoLimit tempoBpm={lesson.tempoMin} /> : readout}
           <TempoSlider
             tempoBpm={tempoBpm}
             min={lesson.tempoMin}
@@ -48,7 +53,7 @@ export function LessonTransport({ lesson }) {
             onChange={(value) => dispatch(lessonTempoChanged(value))}
             style={styles.flexible}
           />
-          <TempoLimit tempoBpm={lesson.tempoMax} />
+          {isWide && <TempoLimit tempoBpm={lesson.tempoMax} />}
         </View>
       </View>
       <PlayButton source="lesson" />
@@ -59,5 +64,6 @@ export function LessonTransport({ lesson }) {
 const styles = StyleSheet.create({
   transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  narrowTempoRow: { paddingVertical: spacing.xs },
   flexible: { flex: 1 },
 });
