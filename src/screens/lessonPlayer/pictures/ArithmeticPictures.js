@@ -110,13 +110,14 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     paddingVertical: 6,
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
     borderRadius: radii.control,
     backgroundColor: colors.controlBackground,
   },
   result: { backgroundColor: colors.phraseTint },
   operator: { alignSelf: 'center' },
-  tile: { height: LANE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  // The minimum width leaves room for the number of a one-pulse gap.
+  tile: { minWidth: 12, height: LANE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   tileFill: { position: 'absolute', inset: 0, marginHorizontal: 0.5, borderRadius: radii.mark },
   star: { marginLeft: 2 },
 });

@@ -8,7 +8,7 @@ import { listBlocksInRange } from '../../../lib/lessons/timeline';
 import { sumNumbers } from '../../../lib/numbers';
 import { LaneStrip } from '../lanes/LaneStrip';
 import { PhraseBlock } from '../lanes/PhraseBlock';
-import { LANE_HEIGHT } from '../lanes/laneStyles';
+import { BLOCK_INSET, BLOCK_RADIUS, LANE_HEIGHT } from '../lanes/laneStyles';
 import { useTimeline } from '../useTimeline';
 import { Figure, FigureBracket, FigureCaption } from './Figure';
 
@@ -58,7 +58,7 @@ export function WordsPicture({ timeline, wordLengths, width }) {
           {index > 0 && <Icon name="add" color={colors.bodyText} style={styles.separator} />}
           <View style={styles.stack}>
             <PhraseBlock syllables={word} pulseWidth={pulseWidth} hasAccent={index === 0} />
-            <FigureCaption variant="value" color={colors.titleText}>
+            <FigureCaption variant="value" color={colors.titleText} maxFontSizeMultiplier={1}>
               {word.length}
             </FigureCaption>
           </View>
@@ -69,7 +69,7 @@ export function WordsPicture({ timeline, wordLengths, width }) {
 }
 
 /** One beat's worth of `groups` of syllables beside a `title`. What passes the beat is cut off. */
-function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width }) {
+function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width, children }) {
   const t = useTranslator();
   const syllables = groups.flat().slice(0, pulsesPerBeat);
   return (
@@ -86,6 +86,7 @@ function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width })
           style={styles.rowBlock}
         />
       ))}
+      {children}
     </Figure>
   );
 }
@@ -147,7 +148,11 @@ export function AddedGapPicture({ timeline, width }) {
         groupRole="gap"
         pulsesPerBeat={syllables.length + 1}
         width={width}
-      />
+      >
+        <View style={styles.addedGap}>
+          <Icon name="close" size="sm" color={colors.errorText} />
+        </View>
+      </BeatRow>
     </BeatRows>
   );
 }
@@ -162,4 +167,13 @@ const styles = StyleSheet.create({
   rowBracket: { marginLeft: ROW_TITLE_WIDTH },
   rowTitle: { width: ROW_TITLE_WIDTH, flexShrink: 0 },
   rowBlock: { height: ROW_HEIGHT },
+  addedGap: {
+    flex: 1,
+    height: ROW_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: BLOCK_INSET,
+    borderRadius: BLOCK_RADIUS,
+    backgroundColor: colors.errorTint,
+  },
 });
