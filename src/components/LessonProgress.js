@@ -12,6 +12,7 @@ export function LessonProgress({ style }) {
   const t = useTranslator();
   const progress = useSelector(selectProgress);
   const doneCount = useSelector(selectDoneLessonCount);
+  const doneStyle = doneCount === LESSONS.length ? styles.allDoneSegment : styles.doneSegment;
   return (
     <View style={[styles.summary, style]}>
       <AppText variant="value" maxFontSizeMultiplier={1.4}>
@@ -19,10 +20,7 @@ export function LessonProgress({ style }) {
       </AppText>
       <View style={styles.bar}>
         {LESSONS.map(({ id }) => (
-          <View
-            key={id}
-            style={[styles.segment, isLessonDone(progress, id) && styles.doneSegment]}
-          />
+          <View key={id} style={[styles.segment, isLessonDone(progress, id) && doneStyle]} />
         ))}
       </View>
     </View>
@@ -34,4 +32,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2 },
   segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.outlineColor },
   doneSegment: { backgroundColor: colors.phraseHighlight },
+  allDoneSegment: { backgroundColor: colors.successText },
 });

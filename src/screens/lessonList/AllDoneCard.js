@@ -6,7 +6,6 @@ import { Icon } from '../../components/Icon';
 import { applyOpacity, colors, spacing } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useTranslator } from '../../hooks/useTranslator';
-import { LESSONS } from '../../lib/lessons/lessons';
 
 export function AllDoneCard() {
   const t = useTranslator();
@@ -15,7 +14,7 @@ export function AllDoneCard() {
     <Card style={styles.card}>
       <Icon name="trophy" size="xl" color={colors.successText} />
       <AppText variant="subtitle" role="heading" align="center">
-        {t('lessons.allDone.title', { lessonCount: LESSONS.length })}
+        {t('lessons.allDone.title')}
       </AppText>
       <AppText color={colors.bodyText} align="center">
         {t('lessons.allDone.detail')}

@@ -13,7 +13,6 @@ import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useTranslator } from '../../hooks/useTranslator';
 import { joinLabels } from '../../lib/labels';
 import { formatLessonTitle } from '../../lib/lessons/lessonLabels';
-import { LESSONS } from '../../lib/lessons/lessons';
 import { selectResumeLesson } from '../../store/progressSlice';
 
 const ICON_SPRING = { duration: 900, dampingRatio: 0.45 };
@@ -57,9 +56,7 @@ export function CompletionSheet({ isVisible, lessonId, onMarkNotDone, onClose })
     if (nextLesson) openLesson(nextLesson.id);
     else openScreen('Explorer');
   };
-  const title = nextLesson
-    ? t('lessons.lessonDone', { lessonId })
-    : t('lessons.allDone.title', { lessonCount: LESSONS.length });
+  const title = nextLesson ? t('lessons.lessonDone', { lessonId }) : t('lessons.allDone.title');
 
   return (
     <BottomSheet
