@@ -12,10 +12,12 @@ function defineLessonState(lessonId, ...steps) {
   return defineListState(lessonId - 1, tapMatch('lessons.lessonNumber', { lessonId }), ...steps);
 }
 
+function scrollToCard(cardIndex) {
+  return ({ page }) => page.getByTestId('lesson-card').nth(cardIndex).scrollIntoViewIfNeeded();
+}
+
 function defineCardState(lessonId, cardIndex) {
-  return defineLessonState(lessonId, ({ page }) =>
-    page.getByTestId('lesson-card').nth(cardIndex).scrollIntoViewIfNeeded(),
-  );
+  return defineLessonState(lessonId, scrollToCard(cardIndex));
 }
 
 export const LESSON_STATES = {
@@ -30,6 +32,12 @@ export const LESSON_STATES = {
   'lesson-gap-card': defineCardState(8, 2),
   'lesson-equation-card': defineCardState(14, 2),
   'lesson-goal-card': defineCardState(3, 4),
+  'lesson-goal-done': defineListState(
+    3,
+    tapMatch('lessons.lessonNumber', { lessonId: 3 }),
+    scrollToCard(4),
+  ),
+  'lesson-text-card': defineCardState(12, 3),
   'lesson-playing': defineLessonState(6, playFor(5.1)),
   'lesson-two-lanes': defineLessonState(10, playFor(5.3)),
   'lesson-realigned': defineLessonState(10, playFor(32.3)),

@@ -8,18 +8,24 @@ import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { useTranslator } from '../../hooks/useTranslator';
 import { getLesson } from '../../lib/lessons/lessons';
 
-function ForwardButton({ title, label = title, ...controlProps }) {
+function ForwardButton({ title, label = title, isDisabled, onPress }) {
+  const color = isDisabled ? colors.bodyText : colors.actionFill;
   return (
-    <PressableControl label={label} style={styles.forwardButton} {...controlProps}>
+    <PressableControl
+      label={label}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={styles.forwardButton}
+    >
       <AppText
         variant="value"
-        color={colors.actionFill}
+        color={color}
         maxFontSizeMultiplier={1.3}
         style={styles.forwardTitle}
       >
         {title}
       </AppText>
-      <Icon name="arrow-forward" color={colors.actionFill} />
+      <Icon name="arrow-forward" color={color} />
     </PressableControl>
   );
 }

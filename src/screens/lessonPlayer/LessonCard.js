@@ -1,22 +1,33 @@
 import { memo } from 'react';
 import { Trans } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { calculateFacts } from '../../lib/lessons/facts';
+import { isLessonDone } from '../../lib/lessons/progress';
+import { selectProgress } from '../../store/progressSlice';
 import { CardPicture } from './pictures/CardPicture';
 
-// A longer phrase may not fit one line in large text.
+// A longer word may not fit one line in large text.
 const MAX_UNBROKEN_SYLLABLES = 4;
 const NO_BREAK_SPACE = '\u00A0';
 
+function joinWordSyllables(word) {
+  const syllables = word.split(' ');
+  return syllables.join(syllables.length <= MAX_UNBROKEN_SYLLABLES ? NO_BREAK_SPACE : ' ');
+}
+
+/** Syllables that wrap between words. Each repeat of the first syllable starts a word. */
 function SpokenText({ children }) {
-  const syllables = String(children).split(' ');
+  const text = String(children);
+  const [firstSyllable] = text.split(' ');
+  const words = text.split(new RegExp(` (?=${firstSyllable} )`, 'i'));
   return (
     <AppText weight="bold" color={colors.phraseHighlight}>
-      {syllables.join(syllables.length <= MAX_UNBROKEN_SYLLABLES ? NO_BREAK_SPACE : ' ')}
+      {words.map(joinWordSyllables).join(' ')}
     </AppText>
   );
 }
@@ -27,16 +38,17 @@ const TEXT_TAGS = {
   term: <AppText weight="bold" />,
 };
 
-function GoalPanel({ children }) {
+function GoalPanel({ lessonId, children }) {
   const t = useTranslator();
+  const isDone = useSelector((state) => isLessonDone(selectProgress(state), lessonId));
   return (
     <View style={styles.goal}>
-      <Icon name="flag" size="lg" color={colors.successText} />
+      <Icon name={isDone ? 'checkmark-circle' : 'flag'} size="lg" color={colors.successText} />
       <AppText weight="bold" align="center">
         {children}
       </AppText>
       <AppText variant="secondary" align="center" color={colors.bodyText}>
-        {t('lessons.goalHint')}
+        {isDone ? t('lessons.lessonDone', { lessonId }) : t('lessons.goalHint')}
       </AppText>
     </View>
   );
@@ -53,7 +65,7 @@ export const LessonCard = memo(function LessonCard({ lesson, timeline, card, wid
       components={TEXT_TAGS}
     />
   );
-  if (card.kind === 'goal') return <GoalPanel>{text}</GoalPanel>;
+  if (card.kind === 'goal') return <GoalPanel lessonId={lesson.id}>{text}</GoalPanel>;
   return (
     <>
       <AppText color={colors.bodyText}>{text}</AppText>
