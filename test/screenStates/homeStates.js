@@ -1,4 +1,4 @@
-import { openTab, playFor } from './steps';
+import { openTab, playFor, scrollToEnd } from './steps';
 import { storePhrases, storePractice, storeProgress, storeSettings } from './storedValues';
 
 export const HOME_STATES = {
@@ -17,6 +17,7 @@ export const HOME_STATES = {
     },
     steps: [openTab('Practice'), playFor(1), openTab('Home')],
   },
+  'home-tiles': { steps: [scrollToEnd()] },
   'home-damaged-data': { storedValues: { presets: '{"schemaVersion":1,"rec' } },
   'home-newer-data': { storedValues: { presets: { schemaVersion: 2 } } },
   'home-read-failed': { failingStorageCall: ['getItem', 'progress'] },

@@ -22,7 +22,6 @@ export function HomeTile({
   detail,
   label = `${title}, ${detail}`,
   isWide = false,
-  style,
   children,
 }) {
   const openScreen = useOpenScreen();
@@ -30,7 +29,7 @@ export function HomeTile({
     <PressableControl
       label={label}
       onPress={() => openScreen(routeName)}
-      style={[surfaceStyles.card, styles.tile, isWide && styles.wideTile, style]}
+      style={[surfaceStyles.card, styles.tile, isWide ? styles.wideTile : styles.halfTile]}
     >
       {children}
       <View style={[styles.text, isWide && styles.wideText]}>
@@ -47,6 +46,7 @@ export function HomeTile({
 const styles = StyleSheet.create({
   tile: { gap: spacing.md, padding: spacing.lg },
   wideTile: { flexDirection: 'row', alignItems: 'center' },
+  halfTile: { flex: 1 },
   text: { gap: 2 },
   wideText: { flex: 1 },
   icon: {

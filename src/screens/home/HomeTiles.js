@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors, jatiColors, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -10,8 +10,8 @@ import { selectDoneLessonCount } from '../../store/progressSlice';
 import { HomeTile, TileIcon } from './HomeTile';
 import { ProgressRing } from './ProgressRing';
 
-// At the default text size. With larger text, the two half-width tiles take a row each.
-const MIN_HALF_TILE_WIDTH = 120;
+// At the default text size. On a narrower screen, or with larger text, every tile takes a row.
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 function LessonsTile() {
   const t = useTranslator();
@@ -30,7 +30,7 @@ function LessonsTile() {
   );
 }
 
-function PracticeTile({ style }) {
+function PracticeTile({ isWide }) {
   const t = useTranslator();
   const talaId = useSelector((state) => state.practice.talaId);
   const tempoBpm = useSelector((state) => state.practice.tempoBpm);
@@ -39,14 +39,14 @@ function PracticeTile({ style }) {
       routeName="Practice"
       title={t('common.tabs.Practice')}
       detail={joinLabels(formatTalaName(t, talaId), t('playback.tempoValue', { tempoBpm }))}
-      style={style}
+      isWide={isWide}
     >
       <TileIcon name="hand-right" color={colors.actionFill} />
     </HomeTile>
   );
 }
 
-function ExplorerTile({ style }) {
+function ExplorerTile({ isWide }) {
   const t = useTranslator();
   const count = useSelector(selectPhraseCount);
   return (
@@ -56,7 +56,7 @@ function ExplorerTile({ style }) {
       detail={
         count > 0 ? t('home.explorer.phraseCount', { count }) : t('home.explorer.emptyDetail')
       }
-      style={style}
+      isWide={isWide}
     >
       <TileIcon name="grid" color={jatiColors[6]} />
     </HomeTile>
@@ -80,13 +80,13 @@ function SettingsTile() {
 
 export function HomeTiles() {
   const fontScale = useFontScale();
-  const halfTileStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_HALF_TILE_WIDTH * fontScale };
+  const isSingleColumn = useWindowDimensions().width / fontScale < MIN_TWO_COLUMN_WIDTH;
   return (
     <>
       <LessonsTile />
-      <View style={styles.row}>
-        <PracticeTile style={halfTileStyle} />
-        <ExplorerTile style={halfTileStyle} />
+      <View style={isSingleColumn ? styles.column : styles.row}>
+        <PracticeTile isWide={isSingleColumn} />
+        <ExplorerTile isWide={isSingleColumn} />
       </View>
       <SettingsTile />
     </>
@@ -94,5 +94,6 @@ export function HomeTiles() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.md },
 });

@@ -30,7 +30,7 @@ export function ProgressRing({ count, total }) {
           />
         )}
       </Svg>
-      <AppText variant="control" maxFontSizeMultiplier={1.15}>{`${count}/${total}`}</AppText>
+      <AppText variant="control" maxFontSizeMultiplier={1}>{`${count}/${total}`}</AppText>
     </View>
   );
 }

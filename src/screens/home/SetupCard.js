@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { GestureDots } from '../../components/GestureDots';
 import { SummaryText } from '../../components/SummaryText';
 import { Hand } from '../../components/hand/Hand';
+import { MAX_ROW_SYLLABLES } from '../../components/recitation/PhraseLine';
 import { applyOpacity, colors, handHeights, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -18,17 +19,23 @@ const GRADIENT_PROPS = {
   end: { x: 0.8, y: 0.8 },
 };
 const HAND_GESTURES = ['clap'];
+const SYLLABLE_TEXT_PROPS = { variant: 'value', maxFontSizeMultiplier: 1.3 };
 // Narrower screens, or larger text, get a smaller hand and title.
 const MIN_WIDE_LAYOUT_WIDTH = 375;
 
-function SyllableLine({ syllables: [accentedSyllable, ...otherSyllables] }) {
+/** The phrase in the rows of PhraseLine, aligned left and without its view per syllable. */
+function SyllableLine({ syllables }) {
   const t = useTranslator();
+  const breakIndex =
+    syllables.length > MAX_ROW_SYLLABLES ? Math.floor(syllables.length / 2) : syllables.length;
+  const secondRow = formatSyllables(t, syllables.slice(breakIndex));
   return (
-    <AppText variant="value">
-      <AppText variant="value" color={colors.phraseHighlight}>
-        {formatSyllable(t, accentedSyllable)}
+    <AppText {...SYLLABLE_TEXT_PROPS}>
+      <AppText {...SYLLABLE_TEXT_PROPS} color={colors.phraseHighlight}>
+        {formatSyllable(t, syllables[0])}
       </AppText>{' '}
-      {formatSyllables(t, otherSyllables)}
+      {formatSyllables(t, syllables.slice(1, breakIndex))}
+      {secondRow && `\n${secondRow}`}
     </AppText>
   );
 }
@@ -43,7 +50,7 @@ export function SetupCard({ caption, title, detail, talaId, syllables, buttonTit
       <LinearGradient {...GRADIENT_PROPS} style={StyleSheet.absoluteFill} />
       <View style={styles.summary}>
         <View style={styles.text}>
-          <AppText variant="label" color={colors.actionFill}>
+          <AppText variant="label" color={colors.actionFill} maxFontSizeMultiplier={1.5}>
             {caption}
           </AppText>
           <AppText variant={isWide ? 'title' : 'subtitle'} role="heading">
