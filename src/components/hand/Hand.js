@@ -8,21 +8,21 @@ import Animated, {
 import hand from '../../../data/hand.json';
 import { getGestureLift, getGestureWeight, getHandPose } from '../../lib/handPose';
 import { HandBack } from './HandBack';
-import { OpenPalmShape } from './HandShapes';
+import { HandCanvas, OpenPalmShape } from './HandShapes';
 import { ImpactMarks } from './ImpactMarks';
 
 const { amplitudes } = hand;
 
 /**
- * The hand that keeps `gestures` at the `playhead` shared value. Without a playhead, or while that
- * is null, it holds the first gesture. With reduced motion it shows one still pose per beat.
+ * The hand that keeps `gestures` at the `playhead` shared value. While that is null, it holds the
+ * first gesture. With reduced motion it shows one still pose per beat.
  */
 export const Hand = memo(function Hand({ gestures, playhead, height }) {
   const scale = height / hand.height;
   const isMotionReduced = useReducedMotion();
 
   const pose = useDerivedValue(() => {
-    const beatPosition = playhead?.value?.beatPosition ?? 0;
+    const beatPosition = playhead.value?.beatPosition ?? 0;
     return getHandPose(gestures, isMotionReduced ? Math.floor(beatPosition) : beatPosition);
   });
   // 1 with the palm down, −1 with the palm up.
@@ -60,7 +60,9 @@ export const Hand = memo(function Hand({ gestures, playhead, height }) {
           <HandBack pose={pose} scale={scale} />
         </Animated.View>
         <Animated.View style={[StyleSheet.absoluteFill, palmStyle]}>
-          <OpenPalmShape />
+          <HandCanvas>
+            <OpenPalmShape />
+          </HandCanvas>
         </Animated.View>
       </Animated.View>
     </View>

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import hand from '../../../data/hand.json';
-import { colors } from '../../constants/theme';
 import { getGestureLift, getGestureWeight } from '../../lib/handPose';
-import { DigitShape, PalmShape } from './HandShapes';
+import { DigitShape, HandCanvas, PalmShape } from './HandShapes';
 
 const FINGER_GESTURES = hand.digits.map((digit) => digit.gesture);
 const { amplitudes } = hand;
@@ -36,9 +35,13 @@ function Digit({ digit, pose, clapWeight, scale }) {
         digitStyle,
       ]}
     >
-      <DigitShape digit={digit} color={colors.handFill} nailColor={colors.handNail} />
+      <HandCanvas origin={digit}>
+        <DigitShape digit={digit} />
+      </HandCanvas>
       <Animated.View style={[StyleSheet.absoluteFill, activeStyle]}>
-        <DigitShape digit={digit} color={colors.actionFill} nailColor={colors.handActiveNail} />
+        <HandCanvas origin={digit}>
+          <DigitShape digit={digit} isActive />
+        </HandCanvas>
       </Animated.View>
     </Animated.View>
   );
@@ -57,7 +60,9 @@ export function HandBack({ pose, scale }) {
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, idlePalmStyle]}>
-        <PalmShape color={colors.handFill} />
+        <HandCanvas>
+          <PalmShape />
+        </HandCanvas>
       </Animated.View>
       {hand.digits.map((digit) => (
         <Digit
@@ -69,7 +74,9 @@ export function HandBack({ pose, scale }) {
         />
       ))}
       <Animated.View style={[StyleSheet.absoluteFill, activePalmStyle]}>
-        <PalmShape color={colors.actionFill} />
+        <HandCanvas>
+          <PalmShape isActive />
+        </HandCanvas>
       </Animated.View>
     </>
   );

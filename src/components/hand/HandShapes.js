@@ -4,18 +4,23 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-s
 import hand from '../../../data/hand.json';
 import { colors } from '../../constants/theme';
 
-// Every shape fills its parent and is drawn in the coordinates of data/hand.json.
+// Every shape is drawn in a HandCanvas, in the coordinates of data/hand.json.
 
 const WRIST_FADE = { startY: 204, endY: hand.height };
 const KNUCKLE_FADE = { startY: -1, endY: 14 };
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
+const MOTION_MARKS = {
+  clap: { d: hand.clapMarkPath, stroke: colors.actionFill },
+  wave: { d: hand.waveArrowPath, stroke: colors.phraseHighlight },
+};
 
-function Canvas({ children }) {
+/** Fills its parent, and draws `children` from the point `origin`. */
+export function HandCanvas({ origin = { x: 0, y: 0 }, children }) {
   return (
     <Svg
       width="100%"
       height="100%"
-      viewBox={`0 0 ${hand.width} ${hand.height}`}
+      viewBox={`${-origin.x} ${-origin.y} ${hand.width} ${hand.height}`}
       style={StyleSheet.absoluteFill}
     >
       {children}
@@ -45,52 +50,50 @@ function FadingPath({ path, color, fade }) {
   );
 }
 
-export function PalmShape({ color }) {
+export function PalmShape({ isActive }) {
+  const color = isActive ? colors.actionFill : colors.handFill;
+  return <FadingPath path={hand.palmPath} color={color} fade={WRIST_FADE} />;
+}
+
+/** One digit from the back, pointing straight up from its knuckle at the origin. */
+export function DigitShape({ digit, isActive }) {
   return (
-    <Canvas>
-      <FadingPath path={hand.palmPath} color={color} fade={WRIST_FADE} />
-    </Canvas>
+    <>
+      {isActive ? (
+        <FadingPath path={digit.path} color={colors.actionFill} fade={KNUCKLE_FADE} />
+      ) : (
+        <Path d={digit.path} fill={colors.handFill} />
+      )}
+      <Path d={digit.nailPath} fill={isActive ? colors.handActiveNail : colors.handNail} />
+    </>
   );
 }
 
-/** One digit from the back, pointing straight up from its knuckle. */
-export function DigitShape({ digit, color, nailColor }) {
-  return (
-    <Canvas>
-      <G transform={`translate(${digit.x} ${digit.y})`}>
-        <FadingPath path={digit.path} color={color} fade={KNUCKLE_FADE} />
-        <Path d={digit.nailPath} fill={nailColor} />
-      </G>
-    </Canvas>
-  );
+/** Moves `children` to the knuckle of `digit`, and turns them by `angle` degrees. */
+export function DigitGroup({ digit, angle, children }) {
+  return <G transform={`translate(${digit.x} ${digit.y}) rotate(${angle})`}>{children}</G>;
 }
 
 /** The whole hand from the palm side. */
 export function OpenPalmShape() {
   const creaseProps = { ...LINE_PROPS, stroke: colors.handCrease, strokeWidth: 2, opacity: 0.65 };
   return (
-    <Canvas>
+    <>
       <FadingPath path={hand.palmPath} color={colors.phraseHighlight} fade={WRIST_FADE} />
       {hand.digits.map((digit) => (
-        <G
-          key={digit.gesture}
-          transform={`translate(${digit.x} ${digit.y}) rotate(${digit.spreadAngle})`}
-        >
+        <DigitGroup key={digit.gesture} digit={digit} angle={digit.spreadAngle}>
           <Path d={digit.path} fill={colors.phraseHighlight} />
           <Path d={digit.creasePath} {...creaseProps} />
-        </G>
+        </DigitGroup>
       ))}
       <Path d={hand.palmCreasePath} {...creaseProps} />
-    </Canvas>
+    </>
   );
 }
 
-export function MotionMarkShape({ path, color }) {
-  return (
-    <Canvas>
-      <Path d={path} {...LINE_PROPS} stroke={color} strokeWidth={3.4} opacity={0.75} />
-    </Canvas>
-  );
+/** The strokes around a clap, or the arrow of a wave. */
+export function MotionMarkShape({ gesture }) {
+  return <Path {...MOTION_MARKS[gesture]} {...LINE_PROPS} strokeWidth={3.4} opacity={0.75} />;
 }
 
 /** Two rings around the centre of the canvas. */
@@ -102,9 +105,9 @@ export function RippleShape() {
     stroke: colors.actionFill,
   };
   return (
-    <Canvas>
+    <>
       <Circle {...ringProps} r={17} strokeWidth={2.6} opacity={0.9} />
       <Circle {...ringProps} r={25} strokeWidth={1.8} opacity={0.45} />
-    </Canvas>
+    </>
   );
 }

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import hand from '../../../data/hand.json';
-import { colors } from '../../constants/theme';
-import { MotionMarkShape, RippleShape } from './HandShapes';
+import { HandCanvas, MotionMarkShape, RippleShape } from './HandShapes';
 
 const NAIL_CENTER_INSET = 10;
 
@@ -20,7 +19,7 @@ const FINGERTIP_OFFSETS = Object.fromEntries(
   hand.digits.map((digit) => [digit.gesture, getFingertipOffset(digit)]),
 );
 
-function MotionMark({ pose, gesture, path, color }) {
+function MotionMark({ pose, gesture }) {
   const progress = useDerivedValue(() => (pose.value.gesture === gesture ? pose.value.ripple : 1));
   const markStyle = useAnimatedStyle(() => ({
     opacity: 1 - progress.value ** 2,
@@ -28,7 +27,9 @@ function MotionMark({ pose, gesture, path, color }) {
   }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, markStyle]}>
-      <MotionMarkShape path={path} color={color} />
+      <HandCanvas>
+        <MotionMarkShape gesture={gesture} />
+      </HandCanvas>
     </Animated.View>
   );
 }
@@ -50,15 +51,12 @@ export function ImpactMarks({ pose, scale }) {
   });
   return (
     <>
-      <MotionMark pose={pose} gesture="clap" path={hand.clapMarkPath} color={colors.actionFill} />
-      <MotionMark
-        pose={pose}
-        gesture="wave"
-        path={hand.waveArrowPath}
-        color={colors.phraseHighlight}
-      />
+      <MotionMark pose={pose} gesture="clap" />
+      <MotionMark pose={pose} gesture="wave" />
       <Animated.View style={[StyleSheet.absoluteFill, rippleStyle]}>
-        <RippleShape />
+        <HandCanvas>
+          <RippleShape />
+        </HandCanvas>
       </Animated.View>
     </>
   );

@@ -6,13 +6,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
-import { Hand } from '../../components/hand/Hand';
+import { StillHand } from '../../components/hand/StillHand';
 import { colors, handHeights, spacing } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { AboutRow } from './AboutRow';
 import { LicenseLink } from './LicenseLink';
-
-const LOGO_GESTURES = ['clap'];
 
 // The text of a row is under `settings.about.<section name>.<row name>`.
 const SECTIONS = [
@@ -44,7 +42,7 @@ export function AboutScreen() {
     <Screen header={<StackHeader title={t('settings.about.title')} />}>
       <ScreenScrollView>
         <View style={styles.identity}>
-          <Hand gestures={LOGO_GESTURES} height={handHeights.s} />
+          <StillHand gesture="clap" hasMotionMark height={handHeights.s} />
           <AppText variant="title" style={styles.appName}>
             {t('common.appName')}
           </AppText>

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { GestureDots } from '../../components/GestureDots';
 import { SummaryText } from '../../components/SummaryText';
-import { Hand } from '../../components/hand/Hand';
+import { StillHand } from '../../components/hand/StillHand';
 import { MAX_ROW_SYLLABLES } from '../../components/recitation/PhraseLine';
 import { applyOpacity, colors, handHeights, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -18,7 +18,6 @@ const GRADIENT_PROPS = {
   start: { x: 0, y: 0 },
   end: { x: 0.8, y: 0.8 },
 };
-const HAND_GESTURES = ['clap'];
 const SYLLABLE_TEXT_PROPS = { variant: 'value', maxFontSizeMultiplier: 1.3 };
 // Narrower screens, or larger text, get a smaller hand and title.
 const MIN_WIDE_LAYOUT_WIDTH = 375;
@@ -64,7 +63,7 @@ export function SetupCard({ caption, title, detail, talaId, syllables, buttonTit
             <GestureDots tala={getTala({ talaId })} />
           </View>
         </View>
-        <Hand gestures={HAND_GESTURES} height={isWide ? handHeights.m : handHeights.s} />
+        <StillHand gesture="clap" hasMotionMark height={isWide ? handHeights.m : handHeights.s} />
       </View>
       <Button variant="primary" icon="play" title={buttonTitle} onPress={onPress} />
     </Card>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { StillHand } from '../../../components/hand/StillHand';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useTranslator } from '../../../hooks/useTranslator';
@@ -8,7 +9,6 @@ import { formatSyllable } from '../../../lib/labels';
 import { listMeetingBeats } from '../../../lib/lessons/timeline';
 import { listIntegers } from '../../../lib/numbers';
 import { Figure, FigureCaption } from './Figure';
-import { StillHand } from './StillHand';
 
 const MAX_COLUMN_WIDTH = 76;
 const MIN_ONE_LINE_CAPTION_WIDTH = 50;
