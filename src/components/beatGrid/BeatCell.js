@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -12,18 +13,12 @@ const MIN_PADDED_WIDTH = 76;
 // A narrower cell cannot hold a finger's name beside a two-digit beat number.
 const MIN_FULL_HEADING_WIDTH = 72;
 
-/** One beat: its number, its gesture, and its `pulses` as syllables or ticks. */
-export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
+const Pulse = memo(function Pulse({ syllable, isAccented, width }) {
   const t = useTranslator();
-  const { pulseWidth, markWidth, hasSyllables } = getPulseMetrics(width, pulses.length);
-  const isGestureHidden =
-    width < MIN_FULL_HEADING_WIDTH && beatIndex + 1 >= 10 && gesture.startsWith('finger');
-
-  const renderSyllable = ({ pulseInBeat, syllable, isAccented }) => (
+  return (
     <View
-      key={pulseInBeat}
       testID="pulse"
-      style={[styles.syllable, isAccented && styles.accentedSyllable, { width: markWidth }]}
+      style={[styles.syllable, isAccented && styles.accentedSyllable, { width }]}
     >
       <PulseSyllable
         text={formatSyllable(t, syllable)}
@@ -32,6 +27,13 @@ export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
       />
     </View>
   );
+});
+
+/** One beat: its number, its gesture, and its `pulses` as syllables or ticks. */
+export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
+  const { pulseWidth, markWidth, hasSyllables } = getPulseMetrics(width, pulses.length);
+  const isGestureHidden =
+    width < MIN_FULL_HEADING_WIDTH && beatIndex + 1 >= 10 && gesture.startsWith('finger');
 
   return (
     <View testID="beat" style={[styles.cell, { width, left: position.left, top: position.top }]}>
@@ -42,7 +44,14 @@ export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
       />
       <View style={styles.pulses}>
         {hasSyllables ? (
-          pulses.map(renderSyllable)
+          pulses.map(({ pulseInBeat, syllable, isAccented }) => (
+            <Pulse
+              key={pulseInBeat}
+              syllable={syllable}
+              isAccented={isAccented}
+              width={markWidth}
+            />
+          ))
         ) : (
           <PulseTicks pulses={pulses} pulseWidth={pulseWidth} tickWidth={markWidth} />
         )}

@@ -66,6 +66,19 @@ describe('the phrase lane', () => {
     },
   );
 
+  test.each(LESSONS.filter((lesson) => lesson.lanes === 2))(
+    'repeats every pulsesPerPattern in lesson $id',
+    ({ id }) => {
+      const timeline = getTimeline(id);
+      const { pulseCount, pulsesPerPattern } = timeline;
+      const shiftBlock = (block) => ({ ...block, startPulse: block.startPulse + pulsesPerPattern });
+
+      const blocks = listBlocksInRange(timeline, pulsesPerPattern, pulsesPerPattern + pulseCount);
+
+      expect(blocks).toEqual(timeline.blocks.map(shiftBlock));
+    },
+  );
+
   test('matches the engine after listen and repeat is switched on in cycle 2', async () => {
     const timeline = getTimeline(10);
     const sequence = addRepeatTurns(buildLessonSequence(getLesson(10)), { cycleCount: 3 });

@@ -38,7 +38,7 @@ export function LessonContent({ lesson, isDone }) {
       onContentSizeChange={keepDisplayVisible}
     >
       <CardPager lesson={lesson} timeline={timeline} isDone={isDone} onCardChange={showCardStart} />
-      {isFullyMounted ? (
+      {isFullyMounted || isActive ? (
         <LessonDisplay lesson={lesson} timeline={timeline} />
       ) : (
         <Card style={styles.unmountedDisplay} />

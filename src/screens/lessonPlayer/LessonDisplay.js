@@ -32,13 +32,17 @@ function LessonRecitation({ timeline, isCadence, playhead }) {
   return <Recitation syllables={syllables} isDense={isDense} playhead={playhead} />;
 }
 
+function LessonGrid({ sequence, sequenceCycleIndex, playhead }) {
+  const pulses = useCyclePulses(sequence, sequenceCycleIndex);
+  return <BeatGrid tala={sequence.tala} pulses={pulses} playhead={playhead} />;
+}
+
 /** The hand and the recitation of `lesson`, above its beat grid or its two lanes. */
 export function LessonDisplay({ lesson, timeline }) {
   const playhead = usePlayhead('lesson');
   const selectedSequence = useSelector(selectLessonSequence);
   const handHeight = useHandHeight() * HAND_SCALE;
   const { sequence, cycleIndex, sequenceCycleIndex } = useAudibleCycle(selectedSequence, playhead);
-  const pulses = useCyclePulses(sequence, sequenceCycleIndex);
   const { tala } = sequence;
   const timelineProps = { timeline, playhead, isCadence: Boolean(lesson.cadence) };
 
@@ -58,7 +62,11 @@ export function LessonDisplay({ lesson, timeline }) {
       {lesson.lanes === 2 ? (
         <TwoLanes {...timelineProps} />
       ) : (
-        <BeatGrid tala={tala} pulses={pulses} playhead={playhead} />
+        <LessonGrid
+          sequence={sequence}
+          sequenceCycleIndex={sequenceCycleIndex}
+          playhead={playhead}
+        />
       )}
     </Card>
   );

@@ -1,19 +1,29 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
-import { applyOpacity, colors, iconSizes, radii } from '../../../constants/theme';
+import { colors, iconSizes, radii } from '../../../constants/theme';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { listIntegers } from '../../../lib/numbers';
 import { ROLE_COLORS } from './laneStyles';
 
 const OVERVIEW_HEIGHT = 18;
+const SEGMENT_HEIGHT = 4;
+const SEGMENT_GAP = 2;
+const CYCLE_ROW_Y = (OVERVIEW_HEIGHT - SEGMENT_HEIGHT - SEGMENT_GAP) / 2;
+const BLOCK_ROW_Y = OVERVIEW_HEIGHT - CYCLE_ROW_Y;
 
-function Segment({ pulseCount, color }) {
+/** A rounded bar for each `{ startPulse, pulseCount }` of `ranges`, as one path. */
+function Segments({ ranges, pulseWidth, y, ...pathProps }) {
+  // The round caps add SEGMENT_HEIGHT to a line's length.
+  const inset = (SEGMENT_HEIGHT + SEGMENT_GAP) / 2;
+  const lines = ranges.map(
+    ({ startPulse, pulseCount }) =>
+      `M${startPulse * pulseWidth + inset} ${y}h${Math.max(0, pulseCount * pulseWidth - 2 * inset)}`,
+  );
   return (
-    <View style={{ flex: pulseCount }}>
-      <View style={[styles.segment, { backgroundColor: color }]} />
-    </View>
+    <Path d={lines.join('')} strokeWidth={SEGMENT_HEIGHT} strokeLinecap="round" {...pathProps} />
   );
 }
 
@@ -21,29 +31,52 @@ function Segment({ pulseCount, color }) {
 export const LaneOverview = memo(function LaneOverview({ timeline, elapsedPulses }) {
   const { blocks, cycleCount, groupRoles, landingPulse, pulseCount, pulsesPerCycle } = timeline;
   const [width, onLayout] = useLayoutWidth();
+  const pulseWidth = width / pulseCount;
+  // In whole points, because it moves only a few a second.
+  const cursorOffset = useDerivedValue(() =>
+    Math.round((elapsedPulses.value % pulseCount) * pulseWidth),
+  );
   const cursorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (width * (elapsedPulses.value % pulseCount)) / pulseCount }],
+    transform: [{ translateX: cursorOffset.value }],
   }));
+
+  const cycleRanges = listIntegers(0, cycleCount).map((cycleIndex) => ({
+    startPulse: cycleIndex * pulsesPerCycle,
+    pulseCount: pulsesPerCycle,
+  }));
+  const listRoleRanges = (groupRole) =>
+    blocks
+      .filter(({ groupIndex }) => groupRoles[groupIndex] === groupRole)
+      .map(({ startPulse, syllables }) => ({ startPulse, pulseCount: syllables.length }));
+
   return (
     <View aria-hidden onLayout={onLayout} style={styles.overview}>
-      <View style={styles.row}>
-        {listIntegers(0, cycleCount).map((cycleIndex) => (
-          <Segment key={cycleIndex} pulseCount={pulsesPerCycle} color={colors.inactiveFill} />
-        ))}
-      </View>
-      <View style={styles.row}>
-        {blocks.map(({ startPulse, groupIndex, syllables }) => (
-          <Segment
-            key={startPulse}
-            pulseCount={syllables.length}
-            color={applyOpacity(ROLE_COLORS[groupRoles[groupIndex]], 0.7)}
-          />
-        ))}
-      </View>
-      <View style={[styles.star, { left: (width * landingPulse) / pulseCount - iconSizes.sm / 2 }]}>
-        <Icon name="star" size="sm" color={colors.actionFill} />
-      </View>
-      <Animated.View style={[styles.cursor, cursorStyle]} />
+      {width > 0 && (
+        <>
+          <Svg width={width} height={OVERVIEW_HEIGHT} style={StyleSheet.absoluteFill}>
+            <Segments
+              ranges={cycleRanges}
+              pulseWidth={pulseWidth}
+              y={CYCLE_ROW_Y}
+              stroke={colors.inactiveFill}
+            />
+            {[...new Set(groupRoles)].map((groupRole) => (
+              <Segments
+                key={groupRole}
+                ranges={listRoleRanges(groupRole)}
+                pulseWidth={pulseWidth}
+                y={BLOCK_ROW_Y}
+                stroke={ROLE_COLORS[groupRole]}
+                strokeOpacity={0.7}
+              />
+            ))}
+          </Svg>
+          <View style={[styles.star, { left: landingPulse * pulseWidth - iconSizes.sm / 2 }]}>
+            <Icon name="star" size="sm" color={colors.actionFill} />
+          </View>
+          <Animated.View style={[styles.cursor, cursorStyle]} />
+        </>
+      )}
     </View>
   );
 });
@@ -53,11 +86,8 @@ const styles = StyleSheet.create({
     flex: 1,
     height: OVERVIEW_HEIGHT,
     justifyContent: 'center',
-    gap: 2,
     marginRight: iconSizes.sm / 2,
   },
-  row: { flexDirection: 'row' },
-  segment: { height: 4, marginHorizontal: 1, borderRadius: radii.pill },
   star: { position: 'absolute', borderRadius: radii.pill, backgroundColor: colors.cardBackground },
   cursor: {
     position: 'absolute',

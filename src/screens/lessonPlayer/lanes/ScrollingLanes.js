@@ -9,7 +9,7 @@ import Animated, {
 import { applyOpacity, colors, radii, spacing } from '../../../constants/theme';
 import { LandingMark } from './LandingMark';
 import { BeatHighlight, GroupHighlight } from './LaneHighlights';
-import { LaneStrip } from './LaneStrip';
+import { BeatLane, LaneLinks, PhraseLane } from './Lanes';
 import { STRIP_HEIGHT } from './laneStyles';
 
 export const VIEWPORT_HEIGHT = STRIP_HEIGHT + 2 * spacing.xs;
@@ -28,9 +28,20 @@ const EDGE_FADE = {
 };
 
 /**
- * The two lanes, moving under a fixed cursor. The whole timeline is rendered once, with enough of
- * its neighbouring repeats that the wrap to its start cannot be seen. With reduced motion the lanes
- * turn a page at a time and the cursor steps.
+ * Keeps a lane that repeats every `periodPulses` under the viewport, by moving it a whole period at
+ * a time. The lane then needs the views of only one period and one viewport.
+ */
+function RepeatingLane({ periodPulses, scrollPulse, pulseWidth, children }) {
+  const repeatIndex = useDerivedValue(() => Math.floor(scrollPulse.value / periodPulses));
+  const laneStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: repeatIndex.value * periodPulses * pulseWidth }],
+  }));
+  return <Animated.View style={[StyleSheet.absoluteFill, laneStyle]}>{children}</Animated.View>;
+}
+
+/**
+ * The two lanes, moving under a fixed cursor. With reduced motion they turn a page at a time and the
+ * cursor steps.
  */
 export const ScrollingLanes = memo(function ScrollingLanes({
   timeline,
@@ -39,45 +50,57 @@ export const ScrollingLanes = memo(function ScrollingLanes({
   landingProgress,
   width,
 }) {
-  const { pulseCount, pulsesPerBeat, groupRoles, landingPulse } = timeline;
+  const { pulseCount, pulsesPerBeat, pulsesPerCycle, pulsesPerPattern, groupRoles, landingPulse } =
+    timeline;
   const isMotionReduced = useReducedMotion();
   const pulseWidth = Math.min(
     MAX_PULSE_WIDTH,
     Math.floor(width / (MIN_VISIBLE_BEATS * pulsesPerBeat)),
   );
-  const beatWidth = pulsesPerBeat * pulseWidth;
   const cursorLeft = Math.round(width * CURSOR_FRACTION);
-  const beatsBefore = Math.ceil(cursorLeft / beatWidth);
-  const beatsAfter = Math.ceil((width - cursorLeft) / beatWidth);
-  const beatCount = beatsBefore + pulseCount / pulsesPerBeat + beatsAfter;
-  const pagePulses = (beatsAfter - 1) * pulsesPerBeat;
+  const pulsesBefore = Math.ceil(cursorLeft / pulseWidth);
+  const pulsesAfter = Math.ceil((width - cursorLeft) / pulseWidth);
+  const pagePulses = (Math.ceil(pulsesAfter / pulsesPerBeat) - 1) * pulsesPerBeat;
 
   const cursorPulse = useDerivedValue(() => {
     const position = elapsedPulses.value % pulseCount;
     return isMotionReduced ? Math.floor(position) : position;
   });
   const pulseInPage = useDerivedValue(() => (isMotionReduced ? cursorPulse.value % pagePulses : 0));
+  const scrollPulse = useDerivedValue(() => cursorPulse.value - pulseInPage.value);
   const timelineStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (pulseInPage.value - cursorPulse.value) * pulseWidth }],
+    transform: [{ translateX: -scrollPulse.value * pulseWidth }],
   }));
   const cursorStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: pulseInPage.value * pulseWidth }],
   }));
+  const laneProps = { timeline, startPulse: -pulsesBefore, pulseWidth };
   const highlightProps = { timeline, playhead, elapsedPulses, pulseWidth };
 
   return (
     <View style={styles.viewport}>
       <Animated.View
-        style={[styles.timeline, { left: cursorLeft, width: beatCount * beatWidth }, timelineStyle]}
+        style={[
+          styles.timeline,
+          { left: cursorLeft, width: (pulseCount + pulsesAfter) * pulseWidth },
+          timelineStyle,
+        ]}
       >
-        <View style={{ left: -beatsBefore * beatWidth }}>
-          <LaneStrip
-            timeline={timeline}
-            startBeat={-beatsBefore}
-            beatCount={beatCount}
-            pulseWidth={pulseWidth}
-          />
-        </View>
+        <RepeatingLane
+          periodPulses={pulsesPerCycle}
+          scrollPulse={scrollPulse}
+          pulseWidth={pulseWidth}
+        >
+          <BeatLane {...laneProps} endPulse={pulsesPerCycle + pulsesAfter} />
+        </RepeatingLane>
+        <RepeatingLane
+          periodPulses={pulsesPerPattern}
+          scrollPulse={scrollPulse}
+          pulseWidth={pulseWidth}
+        >
+          <PhraseLane {...laneProps} endPulse={pulsesPerPattern + pulsesAfter} />
+        </RepeatingLane>
+        <LaneLinks {...laneProps} endPulse={pulseCount + pulsesAfter} />
         <BeatHighlight {...highlightProps} />
         {groupRoles.map(
           (groupRole, groupIndex) =>
@@ -104,7 +127,7 @@ export const ScrollingLanes = memo(function ScrollingLanes({
 
 const styles = StyleSheet.create({
   viewport: { height: VIEWPORT_HEIGHT, overflow: 'hidden' },
-  timeline: { position: 'absolute', top: spacing.xs },
+  timeline: { position: 'absolute', top: spacing.xs, height: STRIP_HEIGHT },
   cursor: {
     position: 'absolute',
     width: CURSOR_WIDTH,

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
@@ -51,12 +51,18 @@ function LaneStatus({ text, isLanding }) {
   );
 }
 
+function MeasuredLanes(laneProps) {
+  const [width, onLayout] = useLayoutWidth();
+  return (
+    <View onLayout={onLayout} style={styles.lanes}>
+      {width > 0 && <ScrollingLanes {...laneProps} width={width} />}
+    </View>
+  );
+}
+
 /** The beat lane and the phrase lane of a lesson's `timeline`, following `playhead` without rendering. */
-export function TwoLanes({ timeline, playhead, isCadence }) {
+export const TwoLanes = memo(function TwoLanes({ timeline, playhead, isCadence }) {
   const t = useTranslator();
-  const [layoutWidth, onLayout] = useLayoutWidth();
-  // The lanes hold hundreds of views, and a deferred render of them does not block input.
-  const width = useDeferredValue(layoutWidth);
   const { cycleCount, pulsesPerCycle } = timeline;
   const statusTexts = listStatusTexts(t, cycleCount, isCadence);
 
@@ -90,24 +96,19 @@ export function TwoLanes({ timeline, playhead, isCadence }) {
           ))}
         </IndexedStack>
       </View>
-      <View onLayout={onLayout} style={styles.lanes}>
-        {width > 0 && (
-          <ScrollingLanes
-            timeline={timeline}
-            playhead={playhead}
-            elapsedPulses={elapsedPulses}
-            landingProgress={landingProgress}
-            width={width}
-          />
-        )}
-      </View>
+      <MeasuredLanes
+        timeline={timeline}
+        playhead={playhead}
+        elapsedPulses={elapsedPulses}
+        landingProgress={landingProgress}
+      />
       <View style={styles.caption}>
         <LaneLabel text={t('lessons.lanes.phrase')} />
         <LaneOverview timeline={timeline} elapsedPulses={elapsedPulses} />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picture: { paddingBottom: spacing.sm },
