@@ -162,8 +162,15 @@ test('lights the sounding tile and scrolls to it, with the hand in view', async 
   await startPlayback(page);
   await advanceClock(page, 180);
 
-  const highlight = page.getByTestId('tile-highlight').nth(20);
+  const highlight = page.getByTestId('tile-highlight');
+  const tile = page.getByTestId('timeline-tile').nth(20);
+  await expect(tile).toBeInViewport();
   await expect(highlight).toHaveCSS('opacity', '1');
-  await expect(highlight).toBeInViewport();
+  await expect(async () => {
+    const tileBox = await tile.boundingBox();
+    // The preview measures tiles in whole points.
+    for (const [field, value] of Object.entries(await highlight.boundingBox()))
+      expect(Math.abs(value - tileBox[field])).toBeLessThanOrEqual(1);
+  }).toPass();
   await expect(page.getByTestId('explorer-content').getByTestId('hand')).toBeInViewport();
 });

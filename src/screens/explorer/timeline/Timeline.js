@@ -5,6 +5,7 @@ import Animated, { useSharedValue } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { tileMoved } from '../../../store/explorerSlice';
 import { deleteTile } from '../../../store/explorerThunks';
+import { AudibleTileHighlight } from './AudibleTileHighlight';
 import { TimelineTiles } from './TimelineTiles';
 import { useTileDrag } from './useTileDrag';
 import { useTileSwipe } from './useTileSwipe';
@@ -44,13 +45,8 @@ export const Timeline = memo(function Timeline({ audibleTileKey, onTilePress }) 
     >
       <GestureDetector gesture={Gesture.Race(dragGesture, swipeGesture)} touchAction="pan-y">
         <View collapsable={false}>
-          <TimelineTiles
-            {...dragProps}
-            {...swipeProps}
-            frames={frames}
-            audibleTileKey={audibleTileKey}
-            onPress={onTilePress}
-          />
+          <TimelineTiles {...dragProps} {...swipeProps} frames={frames} onPress={onTilePress} />
+          <AudibleTileHighlight audibleTileKey={audibleTileKey} frames={frames} />
         </View>
       </GestureDetector>
     </Animated.ScrollView>

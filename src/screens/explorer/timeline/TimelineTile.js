@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { Icon } from '../../../components/Icon';
 import { PressableControl } from '../../../components/PressableControl';
 import { TileFace } from '../../../components/phrase/TileFace';
-import { applyOpacity, colors, radii, spacing } from '../../../constants/theme';
+import { colors, radii, spacing } from '../../../constants/theme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { formatTileNadai, formatTileText } from '../../../lib/phrase/phraseLabels';
 import { deleteTile, shiftTile } from '../../../store/explorerThunks';
@@ -17,13 +17,6 @@ const ACTION_CREATORS = {
   moveLater: (key) => shiftTile(key, 1),
   delete: deleteTile,
 };
-
-function AudibleHighlight({ tileKey, audibleTileKey }) {
-  const highlightStyle = useAnimatedStyle(() => ({
-    opacity: audibleTileKey.value === tileKey ? 1 : 0,
-  }));
-  return <Animated.View testID="tile-highlight" style={[styles.highlight, highlightStyle]} />;
-}
 
 function SwipedTile({ swipeOffset, children }) {
   const faceStyle = useAnimatedStyle(() => ({ transform: [{ translateX: swipeOffset.value }] }));
@@ -44,7 +37,6 @@ function SwipedTile({ swipeOffset, children }) {
 export const TimelineTile = memo(function TimelineTile({
   tile,
   waitPulses,
-  audibleTileKey,
   swipeOffset,
   isCompact,
   isSwiped,
@@ -80,7 +72,6 @@ export const TimelineTile = memo(function TimelineTile({
       >
         {face}
       </PressableControl>
-      <AudibleHighlight tileKey={tile.key} audibleTileKey={audibleTileKey} />
       {isSwiped && <SwipedTile swipeOffset={swipeOffset}>{face}</SwipedTile>}
     </View>
   );
@@ -89,15 +80,6 @@ export const TimelineTile = memo(function TimelineTile({
 const styles = StyleSheet.create({
   slot: { maxWidth: '100%' },
   control: { flexGrow: 1 },
-  highlight: {
-    position: 'absolute',
-    inset: 0,
-    pointerEvents: 'none',
-    borderRadius: radii.control,
-    borderWidth: 2.5,
-    borderColor: colors.actionFill,
-    backgroundColor: applyOpacity(colors.actionFill, 0.18),
-  },
   swipeArea: {
     position: 'absolute',
     inset: 0,

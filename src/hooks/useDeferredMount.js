@@ -1,9 +1,0 @@
-import { useDeferredValue } from 'react';
-
-/**
- * Returns false on a component's first render, and true from the interruptible render that follows
- * it. A screen opens sooner if it mounts its costly or off-screen parts only once this is true.
- */
-export function useDeferredMount() {
-  return useDeferredValue(true, false);
-}
