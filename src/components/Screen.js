@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_ROUTE_NAMES } from '../constants/routes';
@@ -48,11 +48,15 @@ function ScreenBody({ isFocused, children }) {
   );
 }
 
-/** The frame of every screen: the safe area, a pinned `header` and `footer`, and storage problems. */
+/**
+ * The frame of every screen: the safe area, a pinned `header` and `footer`, and storage problems. A
+ * stack screen starts to slide in with its header alone, and mounts the rest in a deferred render.
+ */
 export function Screen({ header, footer, children }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasTabBar = TAB_ROUTE_NAMES.includes(useRoute().name);
+  const isContentMounted = useDeferredValue(true, hasTabBar);
   const safeAreaStyle = {
     paddingTop: Math.max(insets.top, spacing.sm),
     paddingBottom: hasTabBar ? 0 : insets.bottom,
@@ -61,8 +65,12 @@ export function Screen({ header, footer, children }) {
     <View style={[styles.screen, safeAreaStyle]}>
       {header}
       {isFocused && <StorageNotice />}
-      <ScreenBody isFocused={isFocused}>{children}</ScreenBody>
-      {footer}
+      {isContentMounted && (
+        <>
+          <ScreenBody isFocused={isFocused}>{children}</ScreenBody>
+          {footer}
+        </>
+      )}
     </View>
   );
 }

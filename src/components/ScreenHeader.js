@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TARGET_SIZE, spacing } from '../constants/theme';
 import { useLayoutWidth } from '../hooks/useLayoutWidth';
@@ -18,23 +19,29 @@ export function TabHeader({ title, children }) {
   );
 }
 
-/** The header of a stack screen: Back, a centred title, and `children` as actions. */
-export function StackHeader({ title, children }) {
+const BackButton = memo(function BackButton() {
   const t = useTranslator();
   const navigation = useNavigation();
+  return (
+    <IconButton
+      isPlain
+      icon="chevron-back"
+      size="lg"
+      color={colors.actionFill}
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+      style={styles.backButton}
+    />
+  );
+});
+
+/** The header of a stack screen: Back, a centred title, and `children` as actions. */
+export function StackHeader({ title, children }) {
   const [actionsWidth, onActionsLayout] = useLayoutWidth();
   return (
     <View style={styles.header}>
       <View style={[styles.backArea, { width: actionsWidth }]}>
-        <IconButton
-          isPlain
-          icon="chevron-back"
-          size="lg"
-          color={colors.actionFill}
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-          style={styles.backButton}
-        />
+        <BackButton />
       </View>
       <AppText
         variant="heading"

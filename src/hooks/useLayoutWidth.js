@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 
-/** Returns `[width, onLayout]`. The width is 0 before the first layout, and is kept while hidden. */
-export function useLayoutWidth() {
-  const [width, setWidth] = useState(0);
+/** Returns `[width, onLayout]`. The width is `initialWidth` until a layout, and is kept while hidden. */
+export function useLayoutWidth(initialWidth = 0) {
+  const [width, setWidth] = useState(initialWidth);
   const onLayout = useCallback(({ nativeEvent: { layout } }) => {
     if (layout.width > 0) setWidth(layout.width);
   }, []);

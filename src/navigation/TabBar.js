@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -10,41 +11,48 @@ const TAB_ICONS = { Home: 'home', Practice: 'hand-right', Explorer: 'grid', Sett
 // iOS has no trait for the tab role, and would read a tab as plain text.
 const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
-export function TabBar({ state, navigation, insets }) {
+const Tab = memo(function Tab({ routeName, isSelected, navigation }) {
   const t = useTranslator();
+  const color = isSelected ? colors.actionFill : colors.bodyText;
+  const title = t(`common.tabs.${routeName}`);
+  return (
+    <PressableControl
+      role={TAB_ROLE}
+      label={title}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(routeName)}
+      style={styles.tab}
+    >
+      <Icon
+        name={isSelected ? TAB_ICONS[routeName] : `${TAB_ICONS[routeName]}-outline`}
+        size="lg"
+        color={color}
+      />
+      <AppText
+        variant="diagram"
+        weight="bold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </AppText>
+    </PressableControl>
+  );
+});
+
+export function TabBar({ state, navigation, insets }) {
   useTabPreloading(navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ name }, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? colors.actionFill : colors.bodyText;
-        const title = t(`common.tabs.${name}`);
-        return (
-          <PressableControl
-            key={name}
-            role={TAB_ROLE}
-            label={title}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon
-              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-              size="lg"
-              color={color}
-            />
-            <AppText
-              variant="diagram"
-              weight="bold"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-            >
-              {title}
-            </AppText>
-          </PressableControl>
-        );
-      })}
+      {state.routes.map(({ name }, index) => (
+        <Tab
+          key={name}
+          routeName={name}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
+import { spacing } from '../../constants/theme';
 import { useBeatIndex } from '../../hooks/useBeatIndex';
-import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { useCardWidth } from '../../hooks/useCardWidth';
 import { useTranslator } from '../../hooks/useTranslator';
 import { listGridPages } from '../../lib/gridPages';
 import { IndexedStack } from '../IndexedStack';
@@ -26,7 +27,7 @@ function calculateLayout(tala, width) {
 /** One cycle of `tala` with its engine `pulses`. Above 8 beats it shows the playhead's page. */
 export const BeatGrid = memo(function BeatGrid({ tala, pulses, playhead }) {
   const t = useTranslator();
-  const [width, onLayout] = useLayoutWidth();
+  const [width, onLayout] = useCardWidth(spacing.sm);
   const { pages, cellWidth, cellPositions, height } = useMemo(
     () => calculateLayout(tala, width),
     [tala, width],
@@ -49,28 +50,24 @@ export const BeatGrid = memo(function BeatGrid({ tala, pulses, playhead }) {
       onLayout={onLayout}
       style={{ height }}
     >
-      {width > 0 && (
-        <>
-          <IndexedStack index={pageIndex} height={height}>
-            {pages.map((rows, index) => (
-              <GridPage
-                key={index}
-                tala={tala}
-                rows={rows}
-                pulses={pulses}
-                cellPositions={cellPositions}
-                cellWidth={cellWidth}
-              />
-            ))}
-          </IndexedStack>
-          <GridCursor
-            playhead={playhead}
+      <IndexedStack index={pageIndex} height={height}>
+        {pages.map((rows, index) => (
+          <GridPage
+            key={index}
+            tala={tala}
+            rows={rows}
+            pulses={pulses}
             cellPositions={cellPositions}
             cellWidth={cellWidth}
-            pulsesPerBeat={pulses[0].pulsesPerBeat}
           />
-        </>
-      )}
+        ))}
+      </IndexedStack>
+      <GridCursor
+        playhead={playhead}
+        cellPositions={cellPositions}
+        cellWidth={cellWidth}
+        pulsesPerBeat={pulses[0].pulsesPerBeat}
+      />
       {pages.length > 1 && <PageIndicator pageCount={pages.length} pageIndex={pageIndex} />}
     </View>
   );

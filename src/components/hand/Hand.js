@@ -6,18 +6,16 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 import hand from '../../../data/hand.json';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { getGestureLift, getGestureWeight, getHandPose } from '../../lib/handPose';
 import { HandBack } from './HandBack';
 import { HandCanvas, OpenPalmShape } from './HandShapes';
 import { ImpactMarks } from './ImpactMarks';
+import { StillHand } from './StillHand';
 
 const { amplitudes } = hand;
 
-/**
- * The hand that keeps `gestures` at the `playhead` shared value. While that is null, it holds the
- * first gesture. With reduced motion it shows one still pose per beat.
- */
-export const Hand = memo(function Hand({ gestures, playhead, height }) {
+function AnimatedHand({ gestures, playhead, height }) {
   const scale = height / hand.height;
   const isMotionReduced = useReducedMotion();
 
@@ -67,4 +65,14 @@ export const Hand = memo(function Hand({ gestures, playhead, height }) {
       </Animated.View>
     </View>
   );
+}
+
+/**
+ * The hand that keeps `gestures` at the `playhead` shared value. While that is null, it holds the
+ * first gesture. With reduced motion it shows one still pose per beat.
+ */
+export const Hand = memo(function Hand({ gestures, playhead, height }) {
+  const areLayersMounted = useDeferredMount();
+  if (!areLayersMounted) return <StillHand gesture={gestures[0]} height={height} />;
+  return <AnimatedHand gestures={gestures} playhead={playhead} height={height} />;
 });

@@ -7,7 +7,7 @@ import { DigitShape, HandCanvas, PalmShape } from './HandShapes';
 const FINGER_GESTURES = hand.digits.map((digit) => digit.gesture);
 const { amplitudes } = hand;
 
-function Digit({ digit, pose, clapWeight, scale }) {
+function Digit({ digit, pose, currentGesture, clapWeight, scale }) {
   const { gesture, spreadAngle, closedAngle } = digit;
   // Seen from above, a raised digit looks shorter.
   const lengthScale = useDerivedValue(() => {
@@ -24,7 +24,7 @@ function Digit({ digit, pose, clapWeight, scale }) {
     ],
   }));
   const activeStyle = useAnimatedStyle(() => ({
-    opacity: ['clap', gesture].includes(pose.value.gesture) ? 1 : 0,
+    opacity: ['clap', gesture].includes(currentGesture.value) ? 1 : 0,
   }));
 
   return (
@@ -53,7 +53,8 @@ function Digit({ digit, pose, clapWeight, scale }) {
  */
 export function HandBack({ pose, scale }) {
   const clapWeight = useDerivedValue(() => getGestureWeight(pose.value, ['clap']));
-  const isClap = useDerivedValue(() => pose.value.gesture === 'clap');
+  const currentGesture = useDerivedValue(() => pose.value.gesture);
+  const isClap = useDerivedValue(() => currentGesture.value === 'clap');
   const idlePalmStyle = useAnimatedStyle(() => ({ opacity: isClap.value ? 0 : 1 }));
   const activePalmStyle = useAnimatedStyle(() => ({ opacity: isClap.value ? 1 : 0 }));
 
@@ -69,6 +70,7 @@ export function HandBack({ pose, scale }) {
           key={digit.gesture}
           digit={digit}
           pose={pose}
+          currentGesture={currentGesture}
           clapWeight={clapWeight}
           scale={scale}
         />

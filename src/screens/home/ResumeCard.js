@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
@@ -10,10 +11,9 @@ import { selectPracticeConfig } from '../../store/practiceSlice';
 import { selectLastOpenedLesson, selectResumeLesson } from '../../store/progressSlice';
 import { SetupCard } from './SetupCard';
 
-function LessonCard({ lesson }) {
+const LessonCard = memo(function LessonCard({ lesson, lastOpenedLesson }) {
   const t = useTranslator();
   const openLesson = useOpenLesson();
-  const lastOpenedLesson = useSelector(selectLastOpenedLesson);
   const isFirstLesson = lastOpenedLesson === null;
   const lessonId = lesson.id;
   return (
@@ -34,9 +34,9 @@ function LessonCard({ lesson }) {
       onPress={() => openLesson(lessonId)}
     />
   );
-}
+});
 
-function PracticeCard() {
+const PracticeCard = memo(function PracticeCard() {
   const t = useTranslator();
   const openScreen = useOpenScreen();
   const { talaId, nadai, phraseLength, tempoBpm } = useSelector(selectPracticeConfig);
@@ -51,11 +51,14 @@ function PracticeCard() {
       onPress={() => openScreen('Practice')}
     />
   );
-}
+});
 
 /** Leads back to Practice if that was used last or every lesson is done, and otherwise to a lesson. */
 export function ResumeCard() {
-  const lastScreen = useSelector((state) => state.settings.lastScreen);
-  const lesson = useSelector(selectResumeLesson);
-  return lastScreen === 'Practice' || !lesson ? <PracticeCard /> : <LessonCard lesson={lesson} />;
+  // Opening another screen changes these values, and must not wait for the covered card.
+  const lastScreen = useDeferredValue(useSelector((state) => state.settings.lastScreen));
+  const lesson = useDeferredValue(useSelector(selectResumeLesson));
+  const lastOpenedLesson = useDeferredValue(useSelector(selectLastOpenedLesson));
+  if (lastScreen === 'Practice' || !lesson) return <PracticeCard />;
+  return <LessonCard lesson={lesson} lastOpenedLesson={lastOpenedLesson} />;
 }

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
 import { colors, spacing } from '../../constants/theme';
@@ -10,14 +11,16 @@ import { isLessonDone } from '../../lib/lessons/progress';
 import { selectProgress } from '../../store/progressSlice';
 import { LessonRow } from './LessonRow';
 
-/** The lessons of `group`, under its name and its count of done lessons. */
-export function LessonGroup({ group, nextLesson, onLayout }) {
+/** The lessons of `group`, under its name and its count of done lessons. `onLayout` takes `(group, event)`. */
+export const LessonGroup = memo(function LessonGroup({ group, nextLesson, onLayout }) {
   const t = useTranslator();
-  const progress = useSelector(selectProgress);
   const lessons = LESSONS.filter((lesson) => lesson.group === group);
-  const doneLessons = lessons.filter((lesson) => isLessonDone(progress, lesson.id));
+  const doneLessons = useSelector(
+    (state) => lessons.filter((lesson) => isLessonDone(selectProgress(state), lesson.id)),
+    shallowEqual,
+  );
   return (
-    <View onLayout={onLayout} style={styles.group}>
+    <View onLayout={(event) => onLayout(group, event)} style={styles.group}>
       <SectionLabel
         title={formatLessonGroup(t, group)}
         detail={t('lessons.progress', {
@@ -38,7 +41,7 @@ export function LessonGroup({ group, nextLesson, onLayout }) {
       </Card>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },

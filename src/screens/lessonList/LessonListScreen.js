@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useDeferredValue, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -17,7 +17,8 @@ import { LessonGroup } from './LessonGroup';
 const VISIBLE_GROUP_COUNT = 2;
 
 function LessonGroups() {
-  const nextLesson = useSelector(selectResumeLesson);
+  // Opening a lesson changes this value, and must not wait for the covered list.
+  const nextLesson = useDeferredValue(useSelector(selectResumeLesson));
   const isFullyMounted = useDeferredMount();
   const windowHeight = useWindowDimensions().height;
   const scrollView = useRef(null);
@@ -28,11 +29,11 @@ function LessonGroups() {
     : LESSON_GROUPS.slice(0, topGroupIndex + VISIBLE_GROUP_COUNT);
 
   // The list opens at the group of the next lesson, and after that only the user scrolls it.
-  const scrollToPendingGroup = (group, { nativeEvent: { layout } }) => {
+  const scrollToPendingGroup = useCallback((group, { nativeEvent: { layout } }) => {
     if (group !== pendingScrollGroup.current) return;
     pendingScrollGroup.current = undefined;
     scrollView.current.scrollTo({ y: layout.y, animated: false });
-  };
+  }, []);
 
   return (
     <ScreenScrollView ref={scrollView}>
@@ -41,8 +42,8 @@ function LessonGroups() {
         <LessonGroup
           key={group}
           group={group}
-          nextLesson={nextLesson}
-          onLayout={(event) => scrollToPendingGroup(group, event)}
+          nextLesson={nextLesson?.group === group ? nextLesson : null}
+          onLayout={scrollToPendingGroup}
         />
       ))}
       {/* Lets the first scroll reach its group before the groups below are mounted. */}

@@ -1,10 +1,11 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { colors, spacing } from '../../constants/theme';
-import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { useCardWidth } from '../../hooks/useCardWidth';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatLessonTitle } from '../../lib/lessons/lessonLabels';
 import { clampNumber } from '../../lib/numbers';
@@ -18,9 +19,9 @@ export function CardPager({ lesson, timeline, isDone, onCardChange }) {
   const t = useTranslator();
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef(null);
-  const [pageWidth, onLayout] = useLayoutWidth();
+  const [pageWidth, onLayout] = useCardWidth();
   // The cards that are off screen mount after the visible one.
-  const isFullyMounted = useDeferredValue(pageWidth > 0);
+  const isFullyMounted = useDeferredMount();
   const [cardIndex, setCardIndex] = useState(0);
   const { cards } = lesson;
   const formatKind = (index) => t(`lessons.cardKinds.${cards[index].kind}`);
@@ -60,24 +61,23 @@ export function CardPager({ lesson, timeline, isDone, onCardChange }) {
         onLayout={onLayout}
         onScroll={updateCardIndex}
       >
-        {pageWidth > 0 &&
-          cards.map((card, index) => (
-            <View
-              key={card.kind}
-              testID="lesson-card"
-              aria-hidden={index !== cardIndex}
-              style={[styles.page, { width: pageWidth }]}
-            >
-              {(isFullyMounted || index === cardIndex) && (
-                <LessonCard
-                  lesson={lesson}
-                  timeline={timeline}
-                  card={card}
-                  width={pageWidth - 2 * spacing.lg}
-                />
-              )}
-            </View>
-          ))}
+        {cards.map((card, index) => (
+          <View
+            key={card.kind}
+            testID="lesson-card"
+            aria-hidden={index !== cardIndex}
+            style={[styles.page, { width: pageWidth }]}
+          >
+            {(isFullyMounted || index === cardIndex) && (
+              <LessonCard
+                lesson={lesson}
+                timeline={timeline}
+                card={card}
+                width={pageWidth - 2 * spacing.lg}
+              />
+            )}
+          </View>
+        ))}
       </ScrollView>
       <CardNavigation
         lesson={lesson}

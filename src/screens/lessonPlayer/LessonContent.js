@@ -1,9 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Card } from '../../components/Card';
 import { ScreenScrollView } from '../../components/Screen';
-import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { usePlayback } from '../../hooks/usePlayback';
 import { CardPager } from './CardPager';
 import { LessonDisplay } from './LessonDisplay';
@@ -12,7 +9,6 @@ import { useTimeline } from './useTimeline';
 /** The cards of `lesson` above its display. A short screen shows the display only while playing. */
 export function LessonContent({ lesson, isDone }) {
   const timeline = useTimeline(lesson);
-  const isFullyMounted = useDeferredMount();
   const isMotionReduced = useReducedMotion();
   const { isActive } = usePlayback('lesson');
   const scrollView = useRef(null);
@@ -38,15 +34,7 @@ export function LessonContent({ lesson, isDone }) {
       onContentSizeChange={keepDisplayVisible}
     >
       <CardPager lesson={lesson} timeline={timeline} isDone={isDone} onCardChange={showCardStart} />
-      {isFullyMounted || isActive ? (
-        <LessonDisplay lesson={lesson} timeline={timeline} />
-      ) : (
-        <Card style={styles.unmountedDisplay} />
-      )}
+      <LessonDisplay lesson={lesson} timeline={timeline} />
     </ScreenScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  unmountedDisplay: { flexGrow: 1 },
-});

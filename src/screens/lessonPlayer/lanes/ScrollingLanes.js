@@ -7,13 +7,13 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 import { applyOpacity, colors, radii, spacing } from '../../../constants/theme';
+import { useCardWidth } from '../../../hooks/useCardWidth';
 import { LandingMark } from './LandingMark';
 import { BeatHighlight, GroupHighlight } from './LaneHighlights';
 import { BeatLane, LaneLinks, PhraseLane } from './Lanes';
 import { STRIP_HEIGHT } from './laneStyles';
 
-export const VIEWPORT_HEIGHT = STRIP_HEIGHT + 2 * spacing.xs;
-
+const VIEWPORT_HEIGHT = STRIP_HEIGHT + 2 * spacing.xs;
 const MAX_PULSE_WIDTH = 28;
 const MIN_VISIBLE_BEATS = 2;
 // The cursor stands left of centre, so that most of the view is what comes next.
@@ -48,8 +48,8 @@ export const ScrollingLanes = memo(function ScrollingLanes({
   playhead,
   elapsedPulses,
   landingProgress,
-  width,
 }) {
+  const [width, onLayout] = useCardWidth();
   const { pulseCount, pulsesPerBeat, pulsesPerCycle, pulsesPerPattern, groupRoles, landingPulse } =
     timeline;
   const isMotionReduced = useReducedMotion();
@@ -78,7 +78,7 @@ export const ScrollingLanes = memo(function ScrollingLanes({
   const highlightProps = { timeline, playhead, elapsedPulses, pulseWidth };
 
   return (
-    <View style={styles.viewport}>
+    <View onLayout={onLayout} style={styles.viewport}>
       <Animated.View
         style={[
           styles.timeline,
@@ -126,7 +126,8 @@ export const ScrollingLanes = memo(function ScrollingLanes({
 });
 
 const styles = StyleSheet.create({
-  viewport: { height: VIEWPORT_HEIGHT, overflow: 'hidden' },
+  // Runs to the edges of the card.
+  viewport: { height: VIEWPORT_HEIGHT, marginHorizontal: -spacing.sm, overflow: 'hidden' },
   timeline: { position: 'absolute', top: spacing.xs, height: STRIP_HEIGHT },
   cursor: {
     position: 'absolute',

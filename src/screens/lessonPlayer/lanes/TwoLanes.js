@@ -5,12 +5,11 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IndexedStack } from '../../../components/IndexedStack';
 import { colors, spacing } from '../../../constants/theme';
-import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { countElapsedPulses, getLandingProgress } from '../../../lib/lessons/timeline';
 import { listIntegers } from '../../../lib/numbers';
 import { LaneOverview } from './LaneOverview';
-import { ScrollingLanes, VIEWPORT_HEIGHT } from './ScrollingLanes';
+import { ScrollingLanes } from './ScrollingLanes';
 
 const STATUS_HEIGHT = 20;
 
@@ -51,15 +50,6 @@ function LaneStatus({ text, isLanding }) {
   );
 }
 
-function MeasuredLanes(laneProps) {
-  const [width, onLayout] = useLayoutWidth();
-  return (
-    <View onLayout={onLayout} style={styles.lanes}>
-      {width > 0 && <ScrollingLanes {...laneProps} width={width} />}
-    </View>
-  );
-}
-
 /** The beat lane and the phrase lane of a lesson's `timeline`, following `playhead` without rendering. */
 export const TwoLanes = memo(function TwoLanes({ timeline, playhead, isCadence }) {
   const t = useTranslator();
@@ -96,7 +86,7 @@ export const TwoLanes = memo(function TwoLanes({ timeline, playhead, isCadence }
           ))}
         </IndexedStack>
       </View>
-      <MeasuredLanes
+      <ScrollingLanes
         timeline={timeline}
         playhead={playhead}
         elapsedPulses={elapsedPulses}
@@ -127,6 +117,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   statusText: { flexShrink: 1 },
-  // Runs to the edges of the card.
-  lanes: { height: VIEWPORT_HEIGHT, marginHorizontal: -spacing.sm },
 });
