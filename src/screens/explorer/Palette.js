@@ -2,10 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
-import { surfaceStyles } from '../../components/Card';
+import { Card, surfaceStyles } from '../../components/Card';
 import { PressableControl } from '../../components/PressableControl';
 import { TILE_GAP } from '../../components/phrase/TileFace';
-import { colors, spacing } from '../../constants/theme';
+import { MAX_TILE_COUNT } from '../../constants/limits';
+import { colors, FLOATING_SHADOW, spacing } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllables } from '../../lib/labels';
 import { hasRoomForTiles } from '../../lib/phrase/phrase';
@@ -75,6 +76,25 @@ function TextButton({ title, label = title, color, style, ...controlProps }) {
   );
 }
 
+/** Lies over the disabled buttons, so that the palette keeps its height. */
+function FullNotice() {
+  const t = useTranslator();
+  return (
+    <View style={styles.noticeArea}>
+      <Card style={styles.notice}>
+        <AppText
+          variant="control"
+          color={colors.actionFill}
+          align="center"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {t('explorer.palette.full', { max: MAX_TILE_COUNT })}
+        </AppText>
+      </Card>
+    </View>
+  );
+}
+
 /** The jatis and rests that a tap appends to the phrase, and the way to the tihai finder. */
 export const Palette = memo(function Palette({ onOpenSheet }) {
   const t = useTranslator();
@@ -111,11 +131,14 @@ export const Palette = memo(function Palette({ onOpenSheet }) {
           style={styles.tihaiButton}
         />
       </View>
+      {isFull && <FullNotice />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  noticeArea: { position: 'absolute', inset: 0, justifyContent: 'center', padding: spacing.lg },
+  notice: { padding: spacing.md, boxShadow: FLOATING_SHADOW },
   palette: { gap: TILE_GAP },
   row: { flexDirection: 'row', gap: TILE_GAP },
   button: {

@@ -2,10 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { MAX_PHRASE_TEXT_SCALE, TILE_GAP } from '../../../components/phrase/TileFace';
-import { MAX_TILE_COUNT } from '../../../constants/limits';
 import { colors, spacing } from '../../../constants/theme';
 import { useTranslator } from '../../../hooks/useTranslator';
-import { hasRoomForTiles } from '../../../lib/phrase/phrase';
 import { listTileWaits } from '../../../lib/phrase/timing';
 import { selectDraftRhythm } from '../../../store/explorerSelectors';
 import { useIsCompact } from '../useIsCompact';
@@ -22,7 +20,6 @@ export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...
   const tileWaits = listTileWaits(phrase);
   const { containerProps, registerTileView } = useTileFrames(frames, tiles, tileWaits);
   const draggedTile = tiles.find((tile) => tile.key === draggedTileKey);
-  const isFull = !hasRoomForTiles(phrase, 1);
 
   return (
     <View {...containerProps} collapsable={false} style={styles.tiles}>
@@ -40,13 +37,11 @@ export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...
       ))}
       <AppText
         variant="secondary"
-        color={isFull ? colors.actionFill : colors.captionText}
+        color={colors.captionText}
         maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}
         style={styles.caption}
       >
-        {isFull
-          ? t('explorer.timeline.full', { max: MAX_TILE_COUNT })
-          : t('explorer.timeline.hint')}
+        {t('explorer.timeline.hint')}
       </AppText>
       {draggedTile && <DragPreview tile={draggedTile} drag={drag} frames={frames} />}
     </View>
