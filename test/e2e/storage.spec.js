@@ -15,7 +15,7 @@ async function relaunchToPresets(page) {
 async function retryWithWorkingStorage(page) {
   await stopFailingStorageCalls(page);
   await getButton(page, 'Retry').tap();
-  await page.getByText('Not saved').waitFor({ state: 'detached' });
+  await getButton(page, 'Retry').waitFor({ state: 'detached' });
 }
 
 test('truncated presets are reported, and are in the backup key after a save', async ({ page }) => {
