@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { colors, radii, spacing } from '../constants/theme';
 import { useTranslator } from '../hooks/useTranslator';
 import { LESSONS } from '../lib/lessons/lessons';
@@ -10,7 +10,10 @@ import { AppText } from './AppText';
 /** The count of done lessons, above a bar with a segment for each lesson. */
 export function LessonProgress({ style }) {
   const t = useTranslator();
-  const progress = useSelector(selectProgress);
+  const doneFlags = useSelector(
+    (state) => LESSONS.map(({ id }) => isLessonDone(selectProgress(state), id)),
+    shallowEqual,
+  );
   const doneCount = useSelector(selectDoneLessonCount);
   const doneStyle = doneCount === LESSONS.length ? styles.allDoneSegment : styles.doneSegment;
   return (
@@ -19,8 +22,8 @@ export function LessonProgress({ style }) {
         {t('lessons.progressLabel', { doneCount, lessonCount: LESSONS.length })}
       </AppText>
       <View style={styles.bar}>
-        {LESSONS.map(({ id }) => (
-          <View key={id} style={[styles.segment, isLessonDone(progress, id) && doneStyle]} />
+        {doneFlags.map((isDone, index) => (
+          <View key={index} style={[styles.segment, isDone && doneStyle]} />
         ))}
       </View>
     </View>

@@ -7,5 +7,5 @@ const DATE_LOCALES = { en: enGB, ta, hi };
 
 /** Returns the local day of the ISO 8601 `timestamp` in `language`, such as "9 Jan 2027". */
 export function formatDate(timestamp, language) {
-  return format(new Date(timestamp), 'PP', { locale: DATE_LOCALES[language] });
+  return format(new Date(timestamp), 'd MMM y', { locale: DATE_LOCALES[language] });
 }

@@ -32,6 +32,8 @@ export const GridCursor = memo(function GridCursor({
     return { opacity: 1, transform: [{ translateX: position.left }, { translateY: position.top }] };
   });
   const pulseStyle = useAnimatedStyle(() => ({
+    // The count-in has no syllable to draw on the mark, so the grid's own shows through.
+    opacity: hasSyllables && syllableCode.value < 0 ? 0.35 : 1,
     transform: [{ translateX: pulseInBeat.value * pulseWidth + (pulseWidth - markWidth) / 2 }],
   }));
 

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   // Out of the layout flow, so that a paged grid is no taller than a single page.
   dots: {
     position: 'absolute',
-    bottom: -DOT_SIZE,
+    bottom: -DOT_SIZE / 2,
     alignSelf: 'center',
     flexDirection: 'row',
     gap: DOT_GAP,

@@ -73,7 +73,7 @@ export function LessonDisplay({ lesson, timeline }) {
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  display: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingTop: 6 },
   handRow: {
     flexGrow: 1,
     flexDirection: 'row',
