@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { ToggleSegment } from '../../components/SegmentedControl';
@@ -12,9 +12,6 @@ import {
   selectIsListenAndRepeatOn,
   selectLessonTempo,
 } from '../../store/lessonSlice';
-
-// On narrower screens the toggle's title does not fit beside the tempo readout.
-const MIN_WIDE_LAYOUT_WIDTH = 360;
 
 function TempoLimit({ tempoBpm }) {
   return (
@@ -30,13 +27,11 @@ export function LessonTransport({ lesson }) {
   const dispatch = useDispatch();
   const tempoBpm = useSelector(selectLessonTempo);
   const isListenAndRepeatOn = useSelector(selectIsListenAndRepeatOn);
-  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
-  const readout = <TempoReadout tempoBpm={tempoBpm} />;
   return (
     <View style={styles.transport}>
       <View style={styles.flexible}>
         <View style={styles.row}>
-          {isWide && readout}
+          <TempoReadout tempoBpm={tempoBpm} />
           <ToggleSegment
             title={t('lessons.listenAndRepeat')}
             isOn={isListenAndRepeatOn}
@@ -44,8 +39,8 @@ export function LessonTransport({ lesson }) {
             style={styles.flexible}
           />
         </View>
-        <View style={[styles.row, !isWide && styles.narrowTempoRow]}>
-          {isWide ? <TempoLimit tempoBpm={lesson.tempoMin} /> : readout}
+        <View style={styles.row}>
+          <TempoLimit tempoBpm={lesson.tempoMin} />
           <TempoSlider
             tempoBpm={tempoBpm}
             min={lesson.tempoMin}
@@ -53,7 +48,7 @@ export function LessonTransport({ lesson }) {
             onChange={(value) => dispatch(lessonTempoChanged(value))}
             style={styles.flexible}
           />
-          {isWide && <TempoLimit tempoBpm={lesson.tempoMax} />}
+          <TempoLimit tempoBpm={lesson.tempoMax} />
         </View>
       </View>
       <PlayButton source="lesson" />
@@ -62,8 +57,7 @@ export function LessonTransport({ lesson }) {
 }
 
 const styles = StyleSheet.create({
-  transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  narrowTempoRow: { paddingVertical: spacing.xs },
   flexible: { flex: 1 },
 });
