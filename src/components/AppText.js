@@ -1,7 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { TYPEFACES } from '../constants/fonts';
 import { colors, typography } from '../constants/theme';
-import { useFontScale } from '../hooks/useFontScale';
 import { useTextStyle } from '../hooks/useTextStyle';
 
 const FRACTION = /([¼½¾⅓⅔])/;
@@ -29,24 +28,17 @@ export function AppText({
   color = colors.titleText,
   align,
   isTabular = false,
-  maxFontSizeMultiplier = typography[variant].maxScale,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
 }) {
   const text = typeof children === 'string' ? children : '';
-  const { fontSize, lineHeight, ...fontStyle } = useTextStyle(variant, weight, text);
-  // Scaled here, because Android applies maxFontSizeMultiplier to fontSize but not to lineHeight.
-  const scale = Math.min(useFontScale(), maxFontSizeMultiplier);
+  const fontStyle = useTextStyle(variant, { weight, maxScale: maxFontSizeMultiplier, text });
   return (
     <Text
       allowFontScaling={false}
-      style={[
-        fontStyle,
-        { fontSize: fontSize * scale, lineHeight: lineHeight * scale, color, textAlign: align },
-        isTabular && styles.tabular,
-        style,
-      ]}
+      style={[fontStyle, { color, textAlign: align }, isTabular && styles.tabular, style]}
       {...textProps}
     >
       {FRACTION.test(text) ? renderFractions(text, weight) : children}

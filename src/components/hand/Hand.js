@@ -73,6 +73,6 @@ function AnimatedHand({ gestures, playhead, height }) {
  */
 export const Hand = memo(function Hand({ gestures, playhead, height }) {
   const areLayersMounted = useDeferredMount();
-  if (!areLayersMounted) return <StillHand gesture={gestures[0]} height={height} />;
+  if (!areLayersMounted) return <StillHand hasClapMark gesture={gestures[0]} height={height} />;
   return <AnimatedHand gestures={gestures} playhead={playhead} height={height} />;
 });

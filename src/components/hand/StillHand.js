@@ -28,8 +28,8 @@ function HandBackShape({ gesture }) {
   );
 }
 
-/** The hand making one `gesture`, as one drawing. `hasMotionMark` applies to a clap or a wave. */
-export const StillHand = memo(function StillHand({ gesture, height, hasMotionMark = false }) {
+/** The hand making one `gesture`, as one drawing. `hasClapMark` adds the strokes around a clap. */
+export const StillHand = memo(function StillHand({ gesture, height, hasClapMark = false }) {
   const width = (height * hand.width) / hand.height;
   return (
     <View
@@ -38,7 +38,7 @@ export const StillHand = memo(function StillHand({ gesture, height, hasMotionMar
       style={[{ width, height }, gestureStyles[gesture]]}
     >
       <HandCanvas>
-        {hasMotionMark && <MotionMarkShape gesture={gesture} />}
+        {hasClapMark && gesture === 'clap' && <MotionMarkShape gesture={gesture} />}
         {gesture === 'wave' ? <OpenPalmShape /> : <HandBackShape gesture={gesture} />}
       </HandCanvas>
     </View>

@@ -3,10 +3,9 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import { colors, typography } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllable, formatSyllables } from '../../lib/labels';
+import { getRowBreakIndex } from '../../lib/lineBreaks';
 import { AppText } from '../AppText';
 
-/** A longer phrase is set in two balanced rows. */
-export const MAX_ROW_SYLLABLES = 8;
 const WORD_SPACE_EM = 0.3;
 
 function SyllableHighlight({ index, stepIndex, children }) {
@@ -33,7 +32,7 @@ export function PhraseLine({
   const stepIndex = useDerivedValue(() => playhead?.value?.stepIndex ?? -1);
   const textProps = { variant, maxFontSizeMultiplier: 1.3 };
   const rowStyle = [styles.row, { columnGap: WORD_SPACE_EM * typography[variant].fontSize }];
-  const breakIndex = syllables.length > MAX_ROW_SYLLABLES ? Math.floor(syllables.length / 2) : 0;
+  const breakIndex = getRowBreakIndex(syllables.length);
 
   const syllableViews = syllables.map((syllable, index) => (
     <View key={index}>

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { typography } from '../../constants/theme';
+import { MAX_ROW_SYLLABLES } from '../../lib/lineBreaks';
 import { CurrentSyllable } from './CurrentSyllable';
-import { MAX_ROW_SYLLABLES, PhraseLine } from './PhraseLine';
+import { PhraseLine } from './PhraseLine';
 
 export const RECITATION_HEIGHT = typography.syllable.lineHeight + typography.value.lineHeight;
 

@@ -1,8 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
-import { colors, radii, spacing, typography } from '../../constants/theme';
-import { useFontScale } from '../../hooks/useFontScale';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { useTranslator } from '../../hooks/useTranslator';
 import { countNameLength } from '../../lib/names';
@@ -15,8 +14,7 @@ import { IconButton } from '../IconButton';
  */
 export function NameField({ text, errorText, hintText, onChangeText, onSubmit }) {
   const t = useTranslator();
-  const { fontFamily, fontSize } = useTextStyle('body', 'regular', text);
-  const scale = Math.min(useFontScale(), typography.body.maxScale);
+  const { fontFamily, fontSize } = useTextStyle('body', { text });
   const inputRef = useRef(null);
   const messageColor = errorText ? colors.errorText : colors.bodyText;
   const messageText = errorText ?? hintText;
@@ -52,7 +50,7 @@ export function NameField({ text, errorText, hintText, onChangeText, onSubmit })
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={onSubmit}
-          style={[styles.input, { fontFamily, fontSize: fontSize * scale }]}
+          style={[styles.input, { fontFamily, fontSize }]}
         />
         {text !== '' && (
           <IconButton

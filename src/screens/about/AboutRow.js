@@ -1,19 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { colors, spacing, typography } from '../../constants/theme';
-import { useFontScale } from '../../hooks/useFontScale';
+import { colors, spacing } from '../../constants/theme';
+import { useTextStyle } from '../../hooks/useTextStyle';
 
 /** A titled paragraph beside an icon, with `children` under it. */
 export function AboutRow({ icon, iconColor, title, detail, children }) {
-  const titleScale = Math.min(useFontScale(), typography.value.maxScale);
+  const { lineHeight } = useTextStyle('value');
   return (
     <View style={styles.row}>
-      <Icon
-        name={icon}
-        color={iconColor}
-        style={{ lineHeight: typography.value.lineHeight * titleScale }}
-      />
+      <Icon name={icon} color={iconColor} style={{ lineHeight }} />
       <View style={styles.text}>
         <AppText variant="value">{title}</AppText>
         <AppText variant="secondary" color={colors.bodyText}>

@@ -42,7 +42,7 @@ export function AboutScreen() {
     <Screen header={<StackHeader title={t('settings.about.title')} />}>
       <ScreenScrollView>
         <View style={styles.identity}>
-          <StillHand gesture="clap" hasMotionMark height={handHeights.s} />
+          <StillHand gesture="clap" hasClapMark height={handHeights.s} />
           <AppText variant="title" style={styles.appName}>
             {t('common.appName')}
           </AppText>

@@ -6,11 +6,11 @@ import { Card } from '../../components/Card';
 import { GestureDots } from '../../components/GestureDots';
 import { SummaryText } from '../../components/SummaryText';
 import { StillHand } from '../../components/hand/StillHand';
-import { MAX_ROW_SYLLABLES } from '../../components/recitation/PhraseLine';
 import { applyOpacity, colors, handHeights, spacing } from '../../constants/theme';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllable, formatSyllables } from '../../lib/labels';
+import { getRowBreakIndex } from '../../lib/lineBreaks';
 import { getTala } from '../../lib/talas';
 
 const GRADIENT_PROPS = {
@@ -25,8 +25,7 @@ const MIN_WIDE_LAYOUT_WIDTH = 375;
 /** The phrase in the rows of PhraseLine, aligned left and without its view per syllable. */
 function SyllableLine({ syllables }) {
   const t = useTranslator();
-  const breakIndex =
-    syllables.length > MAX_ROW_SYLLABLES ? Math.floor(syllables.length / 2) : syllables.length;
+  const breakIndex = getRowBreakIndex(syllables.length);
   const secondRow = formatSyllables(t, syllables.slice(breakIndex));
   return (
     <AppText {...SYLLABLE_TEXT_PROPS}>
@@ -63,7 +62,7 @@ export function SetupCard({ caption, title, detail, talaId, syllables, buttonTit
             <GestureDots tala={getTala({ talaId })} />
           </View>
         </View>
-        <StillHand gesture="clap" hasMotionMark height={isWide ? handHeights.m : handHeights.s} />
+        <StillHand gesture="clap" hasClapMark height={isWide ? handHeights.m : handHeights.s} />
       </View>
       <Button variant="primary" icon="play" title={buttonTitle} onPress={onPress} />
     </Card>

@@ -8,26 +8,14 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { calculateFacts } from '../../lib/lessons/facts';
 import { isLessonDone } from '../../lib/lessons/progress';
+import { bindSyllableWords } from '../../lib/lineBreaks';
 import { selectProgress } from '../../store/progressSlice';
 import { CardPicture } from './pictures/CardPicture';
 
-// A longer word may not fit one line in large text.
-const MAX_UNBROKEN_SYLLABLES = 4;
-const NO_BREAK_SPACE = '\u00A0';
-
-function joinWordSyllables(word) {
-  const syllables = word.split(' ');
-  return syllables.join(syllables.length <= MAX_UNBROKEN_SYLLABLES ? NO_BREAK_SPACE : ' ');
-}
-
-/** Syllables that wrap between words. Each repeat of the first syllable starts a word. */
 function SpokenText({ children }) {
-  const text = String(children);
-  const [firstSyllable] = text.split(' ');
-  const words = text.split(new RegExp(` (?=${firstSyllable} )`, 'i'));
   return (
     <AppText weight="bold" color={colors.phraseHighlight}>
-      {words.map(joinWordSyllables).join(' ')}
+      {bindSyllableWords(String(children))}
     </AppText>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { surfaceStyles } from '../../components/Card';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
-import { colors, MIN_TARGET_SIZE, spacing, typography } from '../../constants/theme';
+import { colors, MIN_TARGET_SIZE, spacing } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -34,7 +34,7 @@ export function PhraseImportScreen() {
   const openScreen = useOpenScreen();
   const draft = useSelector(selectDraft);
   const text = useSelector((state) => state.explorer.importText);
-  const fontStyle = useTextStyle('body', 'regular', text);
+  const fontStyle = useTextStyle('body', { text });
   const [previewText, setPreviewText] = useState(text);
   const preview = useMemo(
     () => (previewText.trim() === '' ? null : parsePhraseText(previewText, draft)),
@@ -109,7 +109,7 @@ export function PhraseImportScreen() {
               keyboardAppearance="dark"
               cursorColor={colors.actionFill}
               selectionColor={colors.textSelection}
-              maxFontSizeMultiplier={typography.body.maxScale}
+              allowFontScaling={false}
               placeholder={formatExampleText(t)}
               placeholderTextColor={colors.captionText}
               value={text}
