@@ -93,6 +93,14 @@ test('the ladder announces the next nadai', async ({ page }) => {
   await expect(page.getByText('Next: Khanda · 5')).toBeVisible();
 });
 
+test("the count-in announces the ladder's first nadai", async ({ page }) => {
+  await enableOption(page, 'Count-in');
+  await closeWithDone(page);
+  await playWithOption(page, 'Nadai ladder');
+
+  await expect(page.getByText('Next: Chatusra · 4')).toBeVisible();
+});
+
 test("the grid follows the ladder's nadai", async ({ page }) => {
   await playWithOption(page, 'Nadai ladder');
 

@@ -13,7 +13,7 @@ const MIN_PADDED_WIDTH = 76;
 // A narrower cell cannot hold a finger's name beside a two-digit beat number.
 const MIN_FULL_HEADING_WIDTH = 72;
 
-const Pulse = memo(function Pulse({ syllable, isAccented, width }) {
+const SyllableMark = memo(function SyllableMark({ syllable, isAccented, width }) {
   const t = useTranslator();
   return (
     <View
@@ -45,7 +45,7 @@ export function BeatCell({ beatIndex, gesture, pulses, width, position }) {
       <View style={styles.pulses}>
         {hasSyllables ? (
           pulses.map(({ pulseInBeat, syllable, isAccented }) => (
-            <Pulse
+            <SyllableMark
               key={pulseInBeat}
               syllable={syllable}
               isAccented={isAccented}

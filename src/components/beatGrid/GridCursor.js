@@ -10,7 +10,7 @@ import { IndexedStack } from '../IndexedStack';
 import { PulseSyllable } from './PulseSyllable';
 import { CELL_HEIGHT, CELL_PADDING, getPulseMetrics, PULSE_HEIGHT } from './gridMetrics';
 
-/** The outline of the audible beat and the mark on its audible pulse. */
+/** The outline of the audible beat and the mark on its audible pulse. The count-in has no mark. */
 export const GridCursor = memo(function GridCursor({
   playhead,
   cellPositions,
@@ -25,6 +25,7 @@ export const GridCursor = memo(function GridCursor({
     Math.min(playhead.value?.pulseInBeat ?? 0, pulsesPerBeat - 1),
   );
   const syllableCode = useDerivedValue(() => playhead.value?.syllableCode ?? -1);
+  const isCountIn = useDerivedValue(() => playhead.value?.cycleIndex < 0);
 
   const beatStyle = useAnimatedStyle(() => {
     const position = cellPositions[beatIndex.value];
@@ -32,8 +33,7 @@ export const GridCursor = memo(function GridCursor({
     return { opacity: 1, transform: [{ translateX: position.left }, { translateY: position.top }] };
   });
   const pulseStyle = useAnimatedStyle(() => ({
-    // The count-in has no syllable to draw on the mark, so the grid's own shows through.
-    opacity: hasSyllables && syllableCode.value < 0 ? 0.35 : 1,
+    opacity: isCountIn.value ? 0 : 1,
     transform: [{ translateX: pulseInBeat.value * pulseWidth + (pulseWidth - markWidth) / 2 }],
   }));
 

@@ -10,6 +10,7 @@ import { spacing } from '../../constants/theme';
 import { useAudibleCycle } from '../../hooks/useAudibleCycle';
 import { useCyclePulses } from '../../hooks/useCyclePulses';
 import { useHandHeight } from '../../hooks/useHandHeight';
+import { usePlayhead } from '../../hooks/usePlayhead';
 import { getCyclePhrase } from '../../lib/cyclePhrase';
 import { isRecitationDense } from '../../lib/engineConfig';
 import { hasRepeatTurns } from '../../lib/trainer/trainerSequence';
@@ -17,10 +18,13 @@ import { selectPracticeTempo } from '../../store/playbackSlice';
 import { selectPracticeSequence } from '../../store/practiceSlice';
 import { SequenceBadge } from './SequenceBadge';
 import { CountInNumber } from './trainer/CountInNumber';
+import { RemainingTime } from './trainer/RemainingTime';
 
-/** The hand, the recitation and the beat grid of the audible cycle. */
-export function PracticeDisplay({ playhead }) {
+/** The hand, the recitation, the timer and the beat grid of the audible cycle. */
+export function PracticeDisplay() {
+  const playhead = usePlayhead('practice');
   const selectedSequence = useSelector(selectPracticeSequence);
+  const timer = useSelector((state) => state.trainer.timer);
   const handHeight = useHandHeight();
   const { sequence, cycleIndex, sequenceCycleIndex } = useAudibleCycle(selectedSequence, playhead);
   // The count-in shows the first cycle's pulses.
@@ -49,8 +53,13 @@ export function PracticeDisplay({ playhead }) {
               playhead={playhead}
             />
           )}
-          <View style={styles.badge}>
-            <SequenceBadge sequence={sequence} sectionIndex={pulses[0].sectionIndex} />
+          <View style={styles.status}>
+            <SequenceBadge
+              sequence={sequence}
+              sectionIndex={pulses[0].sectionIndex}
+              isCountIn={cycleIndex < 0}
+            />
+            {timer.isOn && <RemainingTime minutes={timer.minutes} playhead={playhead} />}
           </View>
         </View>
       </View>
@@ -69,5 +78,13 @@ const styles = StyleSheet.create({
     paddingLeft: '3%',
   },
   recitation: { flex: 1, alignItems: 'center' },
-  badge: { maxWidth: '100%', paddingTop: 2 },
+  status: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    paddingTop: 2,
+  },
 });

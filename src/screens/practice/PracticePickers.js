@@ -26,6 +26,7 @@ export function PracticePickers({ onOpenTrainer }) {
     (state) => hasLadder && state.practice.phraseMode === 'resetPerBeat',
   );
   const [openSheetName, setOpenSheetName] = useState(null);
+  const beatCount = getTala({ talaId }).beats;
 
   const closeSheet = () => setOpenSheetName(null);
   const changeNadai = (value) => {
@@ -38,7 +39,7 @@ export function PracticePickers({ onOpenTrainer }) {
       <PickerField
         title={t('music.tala')}
         value={formatTalaName(t, talaId)}
-        count={getTala({ talaId, kalai }).beats}
+        count={kalai === 1 ? beatCount : `${beatCount} × ${kalai}`}
         style={styles.talaField}
         onPress={() => setOpenSheetName('tala')}
       />

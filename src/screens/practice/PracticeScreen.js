@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { usePlayhead } from '../../hooks/usePlayhead';
 import { useTranslator } from '../../hooks/useTranslator';
 import { PracticeDisplay } from './PracticeDisplay';
 import { PracticeOptions } from './PracticeOptions';
@@ -13,7 +12,6 @@ import { TrainerSheet } from './trainer/TrainerSheet';
 
 export function PracticeScreen() {
   const t = useTranslator();
-  const playhead = usePlayhead('practice');
   const [isTrainerOpen, setIsTrainerOpen] = useState(false);
   const openTrainer = () => setIsTrainerOpen(true);
 
@@ -27,10 +25,10 @@ export function PracticeScreen() {
       footer={<PracticeTransport />}
     >
       <ScreenScrollView testID="practice-content">
-        <PracticeDisplay playhead={playhead} />
+        <PracticeDisplay />
         <PracticePickers onOpenTrainer={openTrainer} />
         <PracticeOptions />
-        <TrainerRow playhead={playhead} onPress={openTrainer} />
+        <TrainerRow onPress={openTrainer} />
       </ScreenScrollView>
       <TrainerSheet isVisible={isTrainerOpen} onClose={() => setIsTrainerOpen(false)} />
     </Screen>

@@ -7,9 +7,8 @@ import { PressableControl } from '../../../components/PressableControl';
 import { colors, spacing } from '../../../constants/theme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { listEnabledOptions } from '../../../lib/trainer/trainerOptions';
-import { RemainingTime } from './RemainingTime';
 
-// The title, the summary and the timer share one row.
+// The title and the summary share one row.
 const MAX_TEXT_SCALE = 1.4;
 
 function formatSummary(t, optionNames) {
@@ -18,8 +17,8 @@ function formatSummary(t, optionNames) {
   return t('trainer.enabledOptions', { optionCount: optionNames.length });
 }
 
-/** Opens the Trainer, and shows what is on and the time left. */
-export function TrainerRow({ playhead, onPress }) {
+/** Opens the Trainer, and shows what is on. */
+export function TrainerRow({ onPress }) {
   const t = useTranslator();
   const options = useSelector((state) => state.trainer);
   const optionNames = listEnabledOptions(options);
@@ -45,7 +44,6 @@ export function TrainerRow({ playhead, onPress }) {
       >
         {summary}
       </AppText>
-      {options.timer.isOn && <RemainingTime minutes={options.timer.minutes} playhead={playhead} />}
       <Icon name="chevron-forward" size="sm" color={colors.captionText} />
     </PressableControl>
   );
