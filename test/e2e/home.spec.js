@@ -68,3 +68,11 @@ test('a finished lesson is counted, and the card offers the next one', async ({ 
   await expect(page.getByText('1/22')).toBeVisible();
   await expect(getResumeCard(page)).toContainText('Start lesson 7');
 });
+
+test('the preview does not draw Home behind another tab', async ({ page }) => {
+  await launchApp(page);
+
+  await openTab(page, 'Practice');
+
+  await expect(page.getByTestId('resume-card')).toBeHidden();
+});

@@ -35,6 +35,30 @@ function readLanePosition(page) {
   });
 }
 
+/** Returns the texts at the left edge, the cursor and the right edge of each lane, below any highlight. */
+function readLaneTexts(page) {
+  return page.getByTestId('lane-cursor').evaluate((cursor) => {
+    const viewport = cursor.parentElement;
+    const { left, right } = viewport.getBoundingClientRect();
+    const readTexts = (testId) => {
+      const blocks = [...viewport.querySelectorAll(`[data-testid="${testId}"]`)];
+      return [left + 1, cursor.getBoundingClientRect().right, right - 1].map((x) => {
+        const block = blocks.find((element) => {
+          const rect = element.getBoundingClientRect();
+          return (
+            rect.left <= x && x < rect.right && !element.closest('[data-testid=phrase-highlight]')
+          );
+        });
+        if (!block) return null;
+        const rect = block.getBoundingClientRect();
+        const texts = block.innerText.split('\n');
+        return texts[Math.floor((texts.length * (x - rect.left)) / rect.width)];
+      });
+    };
+    return { beatTexts: readTexts('lane-beat'), phraseTexts: readTexts('lane-phrase') };
+  });
+}
+
 function readEnginePosition(page) {
   return page.evaluate(() => {
     const hits = window.preview.device.getHits();
@@ -52,6 +76,28 @@ test('the lanes of lesson 10 show what the engine plays in cycles 1 to 4', async
     await advanceClock(page, STRIDE_PULSES * PULSE_SECONDS);
   }
 });
+
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`both lanes fill the view, in step with the engine, with reduced motion at ${reducedMotion}`, async ({
+    page,
+  }) => {
+    const STRIDE_PULSES = 5;
+    const anyText = expect.any(String);
+    await page.emulateMedia({ reducedMotion });
+    await playToPulse(page, 10, 0);
+
+    for (let pulseIndex = 0; pulseIndex <= 100; pulseIndex += STRIDE_PULSES) {
+      const { syllable } = await readEnginePosition(page);
+      await expect
+        .poll(() => readLaneTexts(page))
+        .toEqual({
+          beatTexts: [anyText, anyText, anyText],
+          phraseTexts: [anyText, syllable, anyText],
+        });
+      await advanceClock(page, STRIDE_PULSES * PULSE_SECONDS);
+    }
+  });
+}
 
 test('the lanes of lesson 21 show "tam" on samam at the landing', async ({ page }) => {
   await playToPulse(page, 21, 32);

@@ -36,7 +36,10 @@ export function PhraseBlock({
   const letterWidth = pulseWidth / Math.max(...texts.map((text) => text.length));
   const { variant } = TEXT_SIZES.find(({ minLetterWidth }) => letterWidth >= minLetterWidth);
   return (
-    <View style={[styles.block, { width: syllables.length * pulseWidth }, style]}>
+    <View
+      testID="lane-phrase"
+      style={[styles.block, { width: syllables.length * pulseWidth }, style]}
+    >
       <View style={[styles.fill, { backgroundColor: applyOpacity(color, isAudible ? 1 : 0.15) }]} />
       {groupRole !== 'silence' &&
         texts.map((text, index) => (
