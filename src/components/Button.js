@@ -9,7 +9,7 @@ const VARIANTS = {
   secondary: { backgroundColor: colors.controlBackground, color: colors.titleText },
   accent: { backgroundColor: colors.controlBackground, color: colors.actionFill },
   success: { backgroundColor: colors.controlBackground, color: colors.successText },
-  danger: { backgroundColor: colors.controlBackground, color: colors.errorText },
+  secondaryDestructive: { backgroundColor: colors.controlBackground, color: colors.errorText },
   destructive: { backgroundColor: colors.errorText, color: colors.actionText },
   text: { backgroundColor: colors.transparent, color: colors.actionFill },
 };

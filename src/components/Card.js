@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../constants/theme';
+import { colors, OUTLINE_WIDTH, radii } from '../constants/theme';
 
 export function Card({ style, ...viewProps }) {
   return <View style={[surfaceStyles.card, style]} {...viewProps} />;
@@ -8,7 +8,7 @@ export function Card({ style, ...viewProps }) {
 const outlinedSurface = {
   backgroundColor: colors.cardBackground,
   borderColor: colors.outlineColor,
-  borderWidth: 1,
+  borderWidth: OUTLINE_WIDTH,
 };
 
 /** The outlined surfaces, for views and pressable controls alike. */

@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { TYPEFACES } from '../constants/fonts';
 import { colors, spacing } from '../constants/theme';
+import { useLanguage } from '../hooks/useLanguage';
 import { AppText } from './AppText';
 
 /** The small capital heading of a group, with an optional `detail` at the end of its line. */
 export function SectionLabel({ title, detail }) {
+  // A script without capitals needs a larger size to read as a heading.
+  const variant = TYPEFACES[useLanguage()].hasUppercase ? 'label' : 'control';
   return (
     <View style={styles.row}>
-      <AppText variant="label" role="heading" color={colors.captionText} style={styles.title}>
+      <AppText variant={variant} role="heading" color={colors.captionText} style={styles.title}>
         {title}
       </AppText>
       {detail && (

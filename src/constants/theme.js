@@ -58,6 +58,8 @@ export const handHeights = { s: 112, m: 142, l: 164 };
 
 export const MIN_TARGET_SIZE = 44;
 
+export const OUTLINE_WIDTH = 1;
+
 export const FLOATING_SHADOW = '0 4px 16px #00000066';
 
 /** Text variants. `maxScale` caps the system text size so that large type still fits a phone. */

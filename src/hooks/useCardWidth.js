@@ -1,8 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { spacing } from '../constants/theme';
+import { OUTLINE_WIDTH, spacing } from '../constants/theme';
 import { useLayoutWidth } from './useLayoutWidth';
-
-const CARD_BORDER_WIDTH = 1;
 
 /**
  * Returns `[width, onLayout]` for a view that spans a screen's card, less `padding` on each side.
@@ -10,5 +8,5 @@ const CARD_BORDER_WIDTH = 1;
  */
 export function useCardWidth(padding = 0) {
   const windowWidth = useWindowDimensions().width;
-  return useLayoutWidth(windowWidth - 2 * (spacing.lg + CARD_BORDER_WIDTH + padding));
+  return useLayoutWidth(windowWidth - 2 * (spacing.lg + OUTLINE_WIDTH + padding));
 }

@@ -17,7 +17,7 @@ export const HOME_STATES = {
     },
     steps: [openTab('Practice'), playFor(1), openTab('Home')],
   },
-  'home-tiles': { steps: [scrollToEnd()] },
+  'home-tiles': { steps: [scrollToEnd] },
   'home-damaged-data': { storedValues: { presets: '{"schemaVersion":1,"rec' } },
   'home-newer-data': { storedValues: { presets: { schemaVersion: 2 } } },
   'home-read-failed': { failingStorageCall: ['getItem', 'progress'] },

@@ -55,7 +55,7 @@ export const PRACTICE_STATES = {
   ),
   'practice-options': definePracticeState(
     storePractice({ speed: 'second' }, { listenAndRepeat: {} }),
-    scrollToEnd(),
+    scrollToEnd,
   ),
   'practice-paused': definePracticeState({}, playFor(1), callDevice('interrupt')),
   'practice-failed': definePracticeState(
@@ -68,7 +68,7 @@ export const PRACTICE_STATES = {
     failingStorageCall: ['setItem', 'drafts'],
   },
   'practice-tala-sheet': definePracticeState({}, openField('music.tala')),
-  'practice-suladi-sheet': definePracticeState({}, openField('music.tala'), scrollToEnd()),
+  'practice-suladi-sheet': definePracticeState({}, openField('music.tala'), scrollToEnd),
   'practice-nadai-sheet': definePracticeState({}, openField('music.nadai')),
   'practice-phrase-sheet': definePracticeState(
     storePractice({ phraseLength: 7 }),
@@ -83,12 +83,12 @@ export const PRACTICE_STATES = {
   'trainer-sheet-warnings': definePracticeState(
     storePractice({}, { tempoRamp: { targetBpm: 60 }, nadaiLadder: { nadais: [] }, timer: {} }),
     openField('trainer.title'),
-    scrollToEnd(),
+    scrollToEnd,
   ),
   'trainer-ladder': definePracticeState(
     storePractice({}, { nadaiLadder: {} }),
     openField('trainer.title'),
-    scrollToEnd(),
+    scrollToEnd,
   ),
   'trainer-count-in': definePracticeState(storePractice({}, ALL_TRAINER_OPTIONS), playFor(4.1)),
   'trainer-your-turn': definePracticeState(storePractice({}, ALL_TRAINER_OPTIONS), playFor(21.1)),

@@ -2,6 +2,7 @@ import { LANGUAGES } from '../../src/lib/languages';
 import { emulatePhone, PHONES } from '../e2e/browser';
 import { expect, test } from '../e2e/fixtures';
 import { setFontScale, listTextLayoutFaults } from '../e2e/textLayout';
+import { scrollToEnd } from './steps';
 import { openScreenState, SCREEN_STATES, waitForAnimations } from '.';
 
 // Each state opens on the smallest phone, so that its scroll positions hold on the larger ones.
@@ -29,6 +30,7 @@ for (const language of LANGUAGES) {
 
         await setFontScale(page, 2);
         await waitForAnimations(page);
+        if (SCREEN_STATES[stateName].steps?.at(-1) === scrollToEnd) await scrollToEnd({ page });
         await captureScreen(page, `${language}/large-text/${stateName}`);
       });
     }

@@ -1,4 +1,4 @@
-import { openField, openTab, scrollToEnd, tapButton, tapMatch } from './steps';
+import { openField, openTab, scrollToEnd, scrollToMatch, tapButton, tapMatch } from './steps';
 import { storeSettings } from './storedValues';
 
 function defineSettingsState(...steps) {
@@ -12,9 +12,9 @@ const openAbout = tapButton('settings.about.title');
 
 export const SETTINGS_STATES = {
   'settings-mixer': defineSettingsState(),
-  'settings-display': defineSettingsState(scrollToEnd()),
+  'settings-display': defineSettingsState(scrollToEnd),
   'settings-language-sheet': defineSettingsState(openField('settings.language')),
   'about-privacy': defineSettingsState(openAbout),
-  'about-credits': defineSettingsState(openAbout, scrollToEnd()),
+  'about-credits': defineSettingsState(openAbout, scrollToMatch('settings.about.licenses.mit')),
   'about-license': defineSettingsState(openAbout, tapMatch('settings.about.licenses.mit')),
 };

@@ -13,12 +13,15 @@ export const callDevice =
   ({ page }) =>
     page.evaluate((name) => window.preview.device[name](), methodName);
 
-export const scrollToEnd =
-  () =>
-  ({ page }) =>
-    page.evaluate(() => {
-      for (const element of document.querySelectorAll('div')) {
-        if (getComputedStyle(element).overflowY === 'auto')
-          element.scrollTop = element.scrollHeight;
-      }
-    });
+/** A step itself, which a capture repeats after the text size changes. */
+export const scrollToEnd = ({ page }) =>
+  page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+    }
+  });
+
+export const scrollToMatch =
+  (key) =>
+  ({ page, t }) =>
+    page.getByRole('button', { name: t(key) }).scrollIntoViewIfNeeded();

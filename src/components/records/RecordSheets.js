@@ -33,7 +33,7 @@ export function RecordSheets({
       <BottomSheet title={record.name} isVisible={sheetName === 'menu'} onClose={closeSheet}>
         <RowGroup>
           <MenuRow
-            icon="create-outline"
+            icon="pencil-outline"
             title={t('storage.records.rename')}
             onPress={() => onSheetChange('rename')}
           />

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
-import { Card, surfaceStyles } from '../../components/Card';
+import { surfaceStyles } from '../../components/Card';
 import { PressableControl } from '../../components/PressableControl';
 import { TILE_GAP } from '../../components/phrase/TileFace';
 import { MAX_TILE_COUNT } from '../../constants/limits';
-import { colors, FLOATING_SHADOW, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
 import { formatSyllables } from '../../lib/labels';
 import { hasRoomForTiles } from '../../lib/phrase/phrase';
@@ -22,6 +22,7 @@ const REST_UNITS = [1, 2, 3, 4];
 /** Syllables on the first line of each jati, so that the lines break between its words. */
 const FIRST_LINE_LENGTHS = { 3: 3, 4: 2, 5: 2, 6: 4, 7: 3, 8: 4, 9: 4 };
 const MAX_TEXT_SCALE = 1.3;
+const MAX_ONE_LINE_TEXT_SCALE = 1.15;
 
 const JatiLabel = memo(function JatiLabel({ units }) {
   const t = useTranslator();
@@ -67,7 +68,7 @@ function TextButton({ title, label = title, color, style, ...controlProps }) {
         weight="bold"
         color={color}
         align="center"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_ONE_LINE_TEXT_SCALE}
         style={styles.text}
       >
         {title}
@@ -76,21 +77,19 @@ function TextButton({ title, label = title, color, style, ...controlProps }) {
   );
 }
 
-/** Lies over the disabled buttons, so that the palette keeps its height. */
+/** Covers a row of disabled buttons, so that the palette keeps its height. */
 function FullNotice() {
   const t = useTranslator();
   return (
-    <View style={styles.noticeArea}>
-      <Card style={styles.notice}>
-        <AppText
-          variant="control"
-          color={colors.actionFill}
-          align="center"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
-          {t('explorer.palette.full', { max: MAX_TILE_COUNT })}
-        </AppText>
-      </Card>
+    <View style={[surfaceStyles.control, styles.notice]}>
+      <AppText
+        variant="control"
+        color={colors.actionFill}
+        align="center"
+        maxFontSizeMultiplier={MAX_ONE_LINE_TEXT_SCALE}
+      >
+        {t('explorer.palette.full', { max: MAX_TILE_COUNT })}
+      </AppText>
     </View>
   );
 }
@@ -109,6 +108,7 @@ export const Palette = memo(function Palette({ onOpenSheet }) {
           {row.map((units) => (
             <JatiButton key={units} units={units} isDisabled={isFull} onAppend={appendTile} />
           ))}
+          {isFull && rowIndex === 0 && <FullNotice />}
         </View>
       ))}
       <View style={styles.row}>
@@ -131,14 +131,17 @@ export const Palette = memo(function Palette({ onOpenSheet }) {
           style={styles.tihaiButton}
         />
       </View>
-      {isFull && <FullNotice />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  noticeArea: { position: 'absolute', inset: 0, justifyContent: 'center', padding: spacing.lg },
-  notice: { padding: spacing.md, boxShadow: FLOATING_SHADOW },
+  notice: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
   palette: { gap: TILE_GAP },
   row: { flexDirection: 'row', gap: TILE_GAP },
   button: {

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   measures: { flex: 1 },
   strip: { paddingTop: spacing.xs },
   // The touch target keeps its height and extends under the summary.
-  unlabelledStrip: { marginBottom: -19 },
+  unlabelledStrip: { marginBottom: -17 },
 });

@@ -50,7 +50,7 @@ export const PhraseHeading = memo(function PhraseHeading({ onOpenSheet }) {
             <SummaryText variant="control" maxFontSizeMultiplier={MAX_PHRASE_TEXT_SCALE}>
               {`${summary}\u00a0`}
             </SummaryText>
-            <Icon name="chevron-down" size="sm" color={colors.actionFill} style={styles.chevron} />
+            <Icon name="chevron-down" size="sm" color={colors.actionFill} />
           </AppText>
         </PressableControl>
         <PressableControl
@@ -90,6 +90,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: 7,
   },
-  chevron: { verticalAlign: 'middle' },
   clearButton: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useRef } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -24,6 +24,7 @@ function LessonGroups() {
   const scrollView = useRef(null);
   const pendingScrollGroup = useRef(nextLesson?.group);
   const topGroupIndex = nextLesson ? LESSON_GROUPS.indexOf(nextLesson.group) : 0;
+  const [isScrolledToGroup, setIsScrolledToGroup] = useState(topGroupIndex === 0);
   const groups = isFullyMounted
     ? LESSON_GROUPS
     : LESSON_GROUPS.slice(0, topGroupIndex + VISIBLE_GROUP_COUNT);
@@ -33,10 +34,11 @@ function LessonGroups() {
     if (group !== pendingScrollGroup.current) return;
     pendingScrollGroup.current = undefined;
     scrollView.current.scrollTo({ y: layout.y, animated: false });
+    setIsScrolledToGroup(true);
   }, []);
 
   return (
-    <ScreenScrollView ref={scrollView}>
+    <ScreenScrollView ref={scrollView} style={!isScrolledToGroup && styles.hidden}>
       {nextLesson === null && <AllDoneCard />}
       {groups.map((group) => (
         <LessonGroup
@@ -69,5 +71,6 @@ export function LessonListScreen() {
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

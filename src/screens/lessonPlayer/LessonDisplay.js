@@ -19,7 +19,7 @@ import { selectLessonSequence, selectLessonTempo } from '../../store/lessonSlice
 import { TwoLanes } from './lanes/TwoLanes';
 
 // Relative to Practice, to leave room for the cards.
-const HAND_SCALE = 0.76;
+const HAND_SCALE = 0.73;
 
 function LessonRecitation({ timeline, isCadence, playhead }) {
   const isMotionReduced = useReducedMotion();
@@ -34,7 +34,11 @@ function LessonRecitation({ timeline, isCadence, playhead }) {
 
 function LessonGrid({ sequence, sequenceCycleIndex, playhead }) {
   const pulses = useCyclePulses(sequence, sequenceCycleIndex);
-  return <BeatGrid tala={sequence.tala} pulses={pulses} playhead={playhead} />;
+  return (
+    <View style={styles.grid}>
+      <BeatGrid tala={sequence.tala} pulses={pulses} playhead={playhead} />
+    </View>
+  );
 }
 
 /** The hand and the recitation of `lesson`, above its beat grid or its two lanes. */
@@ -81,5 +85,6 @@ const styles = StyleSheet.create({
     paddingLeft: '8%',
     paddingBottom: spacing.xs,
   },
+  grid: { paddingBottom: spacing.xs },
   readout: { flex: 1 },
 });

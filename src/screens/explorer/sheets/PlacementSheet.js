@@ -92,7 +92,9 @@ export function PlacementSheet({ sheetName, onClose }) {
 const styles = StyleSheet.create({
   steppers: {
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    gap: 2,
     backgroundColor: colors.screenBackground,
   },
 });

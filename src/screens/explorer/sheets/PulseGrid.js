@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { surfaceStyles } from '../../../components/Card';
 import { PressableControl } from '../../../components/PressableControl';
@@ -58,13 +59,14 @@ function PulseCell({ title, width, isSilent, isSelected, ...controlProps }) {
 export function PulseGrid({ steps, selectedIndex, onSelect }) {
   const t = useTranslator();
   const scrollRef = useRef(null);
+  const animated = !useReducedMotion();
   const visibleRowCount = useIsCompact() ? COMPACT_VISIBLE_ROW_COUNT : VISIBLE_ROW_COUNT;
   const { columnCount, cellWidth } = useGridColumns();
   const selectedRowIndex = Math.floor(selectedIndex / columnCount);
 
   useEffect(() => {
-    scrollRef.current.scrollTo({ y: Math.max(0, selectedRowIndex - 1.5) * ROW_HEIGHT });
-  }, [selectedRowIndex]);
+    scrollRef.current.scrollTo({ y: Math.max(0, selectedRowIndex - 1.5) * ROW_HEIGHT, animated });
+  }, [animated, selectedRowIndex]);
 
   const createCellProps = (index) => ({
     width: cellWidth,

@@ -123,7 +123,7 @@ export function TileOptions({ phrase, index, onChange, onOpenSheet, onDone }) {
           style={styles.action}
         />
         <Button
-          variant="danger"
+          variant="secondaryDestructive"
           icon="trash-outline"
           title={t('explorer.tile.delete')}
           onPress={() => dispatchAndClose(deleteTile(tile.key))}

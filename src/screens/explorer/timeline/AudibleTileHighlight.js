@@ -2,7 +2,10 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { applyOpacity, colors, radii } from '../../../constants/theme';
 
-/** The outline over the frame, among `frames`, of the tile with the key `audibleTileKey`. */
+/**
+ * The outline over the frame, among `frames`, of the tile with the key `audibleTileKey`. Resizing this
+ * one childless view costs less than an animated view in every tile.
+ */
 export function AudibleTileHighlight({ audibleTileKey, frames }) {
   const highlightStyle = useAnimatedStyle(() => {
     const frame = frames.value.find(({ tileKey }) => tileKey === audibleTileKey.value);

@@ -5,7 +5,6 @@ import Animated, { useSharedValue } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { tileMoved } from '../../../store/explorerSlice';
 import { deleteTile } from '../../../store/explorerThunks';
-import { AudibleTileHighlight } from './AudibleTileHighlight';
 import { TimelineTiles } from './TimelineTiles';
 import { useTileDrag } from './useTileDrag';
 import { useTileSwipe } from './useTileSwipe';
@@ -45,8 +44,13 @@ export const Timeline = memo(function Timeline({ audibleTileKey, onTilePress }) 
     >
       <GestureDetector gesture={Gesture.Race(dragGesture, swipeGesture)} touchAction="pan-y">
         <View collapsable={false}>
-          <TimelineTiles {...dragProps} {...swipeProps} frames={frames} onPress={onTilePress} />
-          <AudibleTileHighlight audibleTileKey={audibleTileKey} frames={frames} />
+          <TimelineTiles
+            {...dragProps}
+            {...swipeProps}
+            frames={frames}
+            audibleTileKey={audibleTileKey}
+            onPress={onTilePress}
+          />
         </View>
       </GestureDetector>
     </Animated.ScrollView>

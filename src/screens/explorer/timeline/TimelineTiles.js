@@ -7,12 +7,20 @@ import { useTranslator } from '../../../hooks/useTranslator';
 import { listTileWaits } from '../../../lib/phrase/timing';
 import { selectDraftRhythm } from '../../../store/explorerSelectors';
 import { useIsCompact } from '../useIsCompact';
+import { AudibleTileHighlight } from './AudibleTileHighlight';
 import { DragPreview } from './DragPreview';
 import { TimelineTile } from './TimelineTile';
 import { useTileFrames } from './useTileFrames';
 
 /** The draft's tiles in wrapped rows. It writes their positions to the shared value `frames`. */
-export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...tileProps }) {
+export function TimelineTiles({
+  frames,
+  audibleTileKey,
+  drag,
+  draggedTileKey,
+  swipedTileKey,
+  ...tileProps
+}) {
   const t = useTranslator();
   const phrase = useSelector(selectDraftRhythm);
   const isCompact = useIsCompact();
@@ -43,6 +51,7 @@ export function TimelineTiles({ frames, drag, draggedTileKey, swipedTileKey, ...
       >
         {t('explorer.timeline.hint')}
       </AppText>
+      <AudibleTileHighlight audibleTileKey={audibleTileKey} frames={frames} />
       {draggedTile && <DragPreview tile={draggedTile} drag={drag} frames={frames} />}
     </View>
   );

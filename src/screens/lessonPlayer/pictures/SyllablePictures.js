@@ -142,7 +142,7 @@ export function AddedGapPicture({ timeline, width }) {
         width={width}
       />
       <BeatRow
-        title={t('lessons.pictures.rushed')}
+        title={t('lessons.pictures.uneven')}
         titleColor={colors.errorText}
         groups={[syllables]}
         groupRole="gap"
