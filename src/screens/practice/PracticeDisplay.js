@@ -36,7 +36,10 @@ export function PracticeDisplay() {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <LabelledHand gestures={sequence.gestures} playhead={playhead} height={handHeight} />
+        <View>
+          <LabelledHand gestures={sequence.gestures} playhead={playhead} height={handHeight} />
+          {timer.isOn && <RemainingTime minutes={timer.minutes} playhead={playhead} />}
+        </View>
         <View style={styles.recitation}>
           {hasRepeatTurns(sequence) && <TurnIndicator sequence={sequence} playhead={playhead} />}
           <PositionLabel
@@ -53,13 +56,12 @@ export function PracticeDisplay() {
               playhead={playhead}
             />
           )}
-          <View style={styles.status}>
+          <View style={styles.badge}>
             <SequenceBadge
               sequence={sequence}
               sectionIndex={pulses[0].sectionIndex}
               isCountIn={cycleIndex < 0}
             />
-            {timer.isOn && <RemainingTime minutes={timer.minutes} playhead={playhead} />}
           </View>
         </View>
       </View>
@@ -78,13 +80,5 @@ const styles = StyleSheet.create({
     paddingLeft: '3%',
   },
   recitation: { flex: 1, alignItems: 'center' },
-  status: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-    paddingTop: 2,
-  },
+  badge: { maxWidth: '100%', paddingTop: 2 },
 });

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { IndexedStack } from '../../../components/IndexedStack';
-import { colors, typography } from '../../../constants/theme';
+import { colors, spacing, typography } from '../../../constants/theme';
 import { listIntegers } from '../../../lib/numbers';
 
 const TEXT_PROPS = {
-  variant: 'heading',
-  color: colors.actionFill,
+  variant: 'control',
+  color: colors.titleText,
   isTabular: true,
   maxFontSizeMultiplier: 1,
 };
@@ -18,7 +19,7 @@ function ClockDigit({ totalSeconds, unitSeconds, base }) {
     <IndexedStack
       testID={`timer-digit-${unitSeconds}`}
       index={digit}
-      height={typography.heading.lineHeight}
+      height={typography.control.lineHeight}
       style={styles.digit}
     >
       {listIntegers(0, base).map((value) => (
@@ -37,6 +38,7 @@ export function RemainingTime({ minutes, playhead }) {
   );
   return (
     <View aria-hidden style={styles.clock}>
+      <Icon name="timer-outline" size="sm" color={colors.bodyText} style={styles.icon} />
       <ClockDigit totalSeconds={totalSeconds} unitSeconds={600} base={10} />
       <ClockDigit totalSeconds={totalSeconds} unitSeconds={60} base={10} />
       <AppText {...TEXT_PROPS}>:</AppText>
@@ -47,6 +49,7 @@ export function RemainingTime({ minutes, playhead }) {
 }
 
 const styles = StyleSheet.create({
-  clock: { flexDirection: 'row', alignItems: 'center' },
+  clock: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  icon: { marginRight: spacing.xs },
   digit: { alignSelf: 'center' },
 });
