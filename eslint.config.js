@@ -40,7 +40,7 @@ module.exports = [
     files: APP_FILES,
     ignores: TEST_FILES,
     languageOptions: {
-      globals: { ...globals.commonjs, requestAnimationFrame: false },
+      globals: { ...globals.commonjs, requestAnimationFrame: false, cancelAnimationFrame: false },
     },
     rules: {
       'import/no-restricted-paths': [

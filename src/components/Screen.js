@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_ROUTE_NAMES } from '../constants/routes';
@@ -50,13 +50,20 @@ function ScreenBody({ isFocused, children }) {
 
 /**
  * The frame of every screen: the safe area, a pinned `header` and `footer`, and storage problems. A
- * stack screen starts to slide in with its header alone, and mounts the rest in a deferred render.
+ * stack screen starts to slide in with its header alone, and mounts the rest a frame later.
  */
 export function Screen({ header, footer, children }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasTabBar = TAB_ROUTE_NAMES.includes(useRoute().name);
-  const isContentMounted = useDeferredValue(true, hasTabBar);
+  const [isContentMounted, setIsContentMounted] = useState(hasTabBar);
+
+  // Not a deferred render, which every other update would interrupt and restart.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsContentMounted(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
   const safeAreaStyle = {
     paddingTop: Math.max(insets.top, spacing.sm),
     paddingBottom: hasTabBar ? 0 : insets.bottom,
