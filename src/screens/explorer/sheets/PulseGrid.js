@@ -8,6 +8,7 @@ import { MAX_PHRASE_TEXT_SCALE } from '../../../components/phrase/TileFace';
 import { MAX_TILE_UNITS } from '../../../constants/limits';
 import { colors, MIN_TARGET_SIZE, spacing } from '../../../constants/theme';
 import { useFontScale } from '../../../hooks/useFontScale';
+import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { formatSyllable } from '../../../lib/labels';
 import { useIsCompact } from '../useIsCompact';
@@ -20,9 +21,9 @@ const ROW_HEIGHT = MIN_TARGET_SIZE + CELL_GAP;
 const COMPACT_VISIBLE_ROW_COUNT = 3.5;
 const VISIBLE_ROW_COUNT = 5.5;
 
-/** Returns the `columnCount` and `cellWidth` that fill the content width of a sheet. */
-function useGridColumns() {
-  const rowWidth = useWindowDimensions().width - 2 * spacing.lg + CELL_GAP;
+/** Returns the `columnCount` and `cellWidth` that fill `width`. */
+function useGridColumns(width) {
+  const rowWidth = width + CELL_GAP;
   const textScale = Math.min(Math.max(useFontScale(), 1), MAX_PHRASE_TEXT_SCALE);
   const columnCount = Math.floor(rowWidth / (MIN_CELL_WIDTH * textScale + CELL_GAP));
   // Rounded down to a half point, so that a rounding error cannot wrap the last column.
@@ -61,7 +62,8 @@ export function PulseGrid({ steps, selectedIndex, onSelect }) {
   const scrollRef = useRef(null);
   const animated = !useReducedMotion();
   const visibleRowCount = useIsCompact() ? COMPACT_VISIBLE_ROW_COUNT : VISIBLE_ROW_COUNT;
-  const { columnCount, cellWidth } = useGridColumns();
+  const [width, onLayout] = useLayoutWidth(useWindowDimensions().width - 2 * spacing.lg);
+  const { columnCount, cellWidth } = useGridColumns(width);
   const selectedRowIndex = Math.floor(selectedIndex / columnCount);
 
   useEffect(() => {
@@ -80,6 +82,7 @@ export function PulseGrid({ steps, selectedIndex, onSelect }) {
       role="radiogroup"
       aria-label={t('explorer.tile.ownSyllables')}
       nestedScrollEnabled
+      onLayout={onLayout}
       alwaysBounceVertical={false}
       style={{ maxHeight: visibleRowCount * ROW_HEIGHT }}
       contentContainerStyle={styles.grid}
