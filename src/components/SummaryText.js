@@ -1,7 +1,7 @@
 import { bindSummaryWords } from '../lib/lineBreaks';
 import { AppText } from './AppText';
 
-/** Text from joinLabels that wraps only between its parts or words. */
+/** Text from joinLabels, with the line breaks of bindSummaryWords. */
 export function SummaryText({ children: summary, ...textProps }) {
   return <AppText {...textProps}>{bindSummaryWords(summary)}</AppText>;
 }

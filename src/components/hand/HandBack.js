@@ -54,9 +54,12 @@ function Digit({ digit, pose, currentGesture, clapWeight, scale }) {
 export function HandBack({ pose, scale }) {
   const clapWeight = useDerivedValue(() => getGestureWeight(pose.value, ['clap']));
   const currentGesture = useDerivedValue(() => pose.value.gesture);
-  const isClap = useDerivedValue(() => currentGesture.value === 'clap');
-  const idlePalmStyle = useAnimatedStyle(() => ({ opacity: isClap.value ? 0 : 1 }));
-  const activePalmStyle = useAnimatedStyle(() => ({ opacity: isClap.value ? 1 : 0 }));
+  const idlePalmStyle = useAnimatedStyle(() => ({
+    opacity: currentGesture.value === 'clap' ? 0 : 1,
+  }));
+  const activePalmStyle = useAnimatedStyle(() => ({
+    opacity: currentGesture.value === 'clap' ? 1 : 0,
+  }));
 
   return (
     <>

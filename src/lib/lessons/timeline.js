@@ -16,7 +16,8 @@ function listBlocks(pulses) {
  * Returns the engine's pulses for `lesson`, from samam until its pattern starts on samam again.
  * Each of `blocks` is one recitation of one group of the pattern: `{ startPulse, groupIndex,
  * syllables }`. The blocks repeat every `pulsesPerPattern`. `landingPulse` is where a cadence lands,
- * or else where the phrase realigns. The optional `configChanges` replaces fields of the lesson's EngineConfig.
+ * or else where the phrase realigns. The optional `configChanges` replaces fields of the lesson's
+ * EngineConfig.
  */
 export function buildTimeline(audioEngine, lesson, configChanges) {
   const config = { ...lesson.config, ...configChanges };

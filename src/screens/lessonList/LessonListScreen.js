@@ -22,23 +22,26 @@ function LessonGroups() {
   const isFullyMounted = useDeferredMount();
   const windowHeight = useWindowDimensions().height;
   const scrollView = useRef(null);
-  const pendingScrollGroup = useRef(nextLesson?.group);
   const topGroupIndex = nextLesson ? LESSON_GROUPS.indexOf(nextLesson.group) : 0;
-  const [isScrolledToGroup, setIsScrolledToGroup] = useState(topGroupIndex === 0);
+  const [pendingScrollGroup, setPendingScrollGroup] = useState(
+    topGroupIndex > 0 ? nextLesson.group : null,
+  );
   const groups = isFullyMounted
     ? LESSON_GROUPS
     : LESSON_GROUPS.slice(0, topGroupIndex + VISIBLE_GROUP_COUNT);
 
   // The list opens at the group of the next lesson, and after that only the user scrolls it.
-  const scrollToPendingGroup = useCallback((group, { nativeEvent: { layout } }) => {
-    if (group !== pendingScrollGroup.current) return;
-    pendingScrollGroup.current = undefined;
-    scrollView.current.scrollTo({ y: layout.y, animated: false });
-    setIsScrolledToGroup(true);
-  }, []);
+  const scrollToPendingGroup = useCallback(
+    (group, { nativeEvent: { layout } }) => {
+      if (group !== pendingScrollGroup) return;
+      scrollView.current.scrollTo({ y: layout.y, animated: false });
+      setPendingScrollGroup(null);
+    },
+    [pendingScrollGroup],
+  );
 
   return (
-    <ScreenScrollView ref={scrollView} style={!isScrolledToGroup && styles.hidden}>
+    <ScreenScrollView ref={scrollView} style={pendingScrollGroup && styles.hidden}>
       {nextLesson === null && <AllDoneCard />}
       {groups.map((group) => (
         <LessonGroup
