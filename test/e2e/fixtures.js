@@ -9,7 +9,7 @@ export const test = baseTest.extend({
 
   async page({ page, phone }, runTest) {
     const loggedProblems = [];
-    page.on('pageerror', (error) => loggedProblems.push(error.message));
+    page.on('pageerror', (error) => loggedProblems.push(error.stack));
     page.on('console', (message) => {
       if (['warning', 'error'].includes(message.type())) loggedProblems.push(message.text());
     });

@@ -60,3 +60,19 @@ for (const phone of [PHONES.large, PHONES.medium]) {
     }
   });
 }
+
+test.describe('at 320 × 568', () => {
+  test.use({ phone: PHONES.small });
+
+  test('turning a card scrolls back to the top', async ({ page }) => {
+    await launchApp(page);
+    await openLesson(page, 3);
+    const content = page.getByTestId('lesson-content');
+    await content.evaluate((element) => element.scrollTo({ y: 40, animated: false }));
+    await expect(content).toHaveJSProperty('scrollTop', 40);
+
+    await getButton(page, 'Next card').tap();
+
+    await expect(content).toHaveJSProperty('scrollTop', 0);
+  });
+});

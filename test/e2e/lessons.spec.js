@@ -135,6 +135,21 @@ test.describe('in lesson 3', () => {
     await expect(page.getByLabel('Card 2 of 5')).toBeVisible();
   });
 
+  test('Back during a card turn returns to the list without an error', async ({ page }) => {
+    await page.getByTestId('lesson-cards').evaluate((cards) => {
+      const backButton = document.querySelector('[aria-label=Back]:not([aria-hidden=true] *)');
+      cards.addEventListener('scroll', () => {
+        if (document.querySelector('[aria-label="Card 2 of 5"]')) backButton.click();
+      });
+    });
+
+    await getButton(page, 'Next card').tap();
+
+    await expect(getLessonRow(page, 3)).toBeVisible();
+    // The scroll view emits its last scroll event 100 ms after the previous one.
+    await page.waitForTimeout(200);
+  });
+
   test('the end of the tempo slider plays at 80 BPM', async ({ page }) => {
     const slider = page.getByRole('slider', { name: 'Tempo' });
     const { width, height } = await slider.boundingBox();

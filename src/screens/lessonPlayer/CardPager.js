@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
@@ -15,22 +15,19 @@ import { LessonCard } from './LessonCard';
 const KIND_COLORS = { mistake: colors.actionFill, goal: colors.successText };
 
 /** The title of `lesson` and its cards, paged by swipe or button. As tall as its tallest card. */
-export function CardPager({ lesson, timeline, isDone, onCardChange }) {
+export function CardPager({ lesson, timeline, isDone, cardIndex, onCardIndexChange }) {
   const t = useTranslator();
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef(null);
   const [pageWidth, onLayout] = useCardWidth();
   // The cards that are off screen mount after the visible one.
   const isFullyMounted = useDeferredMount();
-  const [cardIndex, setCardIndex] = useState(0);
   const { cards } = lesson;
   const formatKind = (index) => t(`lessons.cardKinds.${cards[index].kind}`);
 
   const updateCardIndex = ({ nativeEvent: { contentOffset } }) => {
     const index = clampNumber(Math.round(contentOffset.x / pageWidth), 0, cards.length - 1);
-    if (index === cardIndex) return;
-    setCardIndex(index);
-    onCardChange();
+    onCardIndexChange(index);
   };
   const scrollToCard = (index) => {
     scrollView.current.scrollTo({ x: index * pageWidth, animated: !isMotionReduced });

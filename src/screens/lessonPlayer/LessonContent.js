@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenScrollView } from '../../components/Screen';
 import { usePlayback } from '../../hooks/usePlayback';
@@ -9,23 +9,20 @@ import { useTimeline } from './useTimeline';
 /** The cards of `lesson` above its display. A short screen shows the display only while playing. */
 export function LessonContent({ lesson, isDone }) {
   const timeline = useTimeline(lesson);
-  const isMotionReduced = useReducedMotion();
+  const animated = !useReducedMotion();
   const { isActive } = usePlayback('lesson');
   const scrollView = useRef(null);
+  const [cardIndex, setCardIndex] = useState(0);
 
-  const scrollToCurrentPart = useCallback(() => {
-    const animated = !isMotionReduced;
+  const keepDisplayVisible = useCallback(() => {
     if (isActive) scrollView.current.scrollToEnd({ animated });
-    else scrollView.current.scrollTo({ y: 0, animated });
-  }, [isActive, isMotionReduced]);
-  useEffect(scrollToCurrentPart, [scrollToCurrentPart]);
+  }, [animated, isActive]);
+  useEffect(keepDisplayVisible, [keepDisplayVisible]);
 
-  const keepDisplayVisible = () => {
-    if (isActive) scrollToCurrentPart();
-  };
-  const showCardStart = () => {
-    if (!isActive) scrollToCurrentPart();
-  };
+  // While stopped, each card is shown from its first line.
+  useEffect(() => {
+    if (!isActive) scrollView.current.scrollTo({ y: 0, animated });
+  }, [animated, cardIndex, isActive]);
 
   return (
     <ScreenScrollView
@@ -33,7 +30,13 @@ export function LessonContent({ lesson, isDone }) {
       testID="lesson-content"
       onContentSizeChange={keepDisplayVisible}
     >
-      <CardPager lesson={lesson} timeline={timeline} isDone={isDone} onCardChange={showCardStart} />
+      <CardPager
+        lesson={lesson}
+        timeline={timeline}
+        isDone={isDone}
+        cardIndex={cardIndex}
+        onCardIndexChange={setCardIndex}
+      />
       <LessonDisplay lesson={lesson} timeline={timeline} />
     </ScreenScrollView>
   );

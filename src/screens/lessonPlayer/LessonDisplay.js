@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
@@ -42,7 +43,7 @@ function LessonGrid({ sequence, sequenceCycleIndex, playhead }) {
 }
 
 /** The hand and the recitation of `lesson`, above its beat grid or its two lanes. */
-export function LessonDisplay({ lesson, timeline }) {
+export const LessonDisplay = memo(function LessonDisplay({ lesson, timeline }) {
   const playhead = usePlayhead('lesson');
   const selectedSequence = useSelector(selectLessonSequence);
   const handHeight = useHandHeight() * HAND_SCALE;
@@ -74,7 +75,7 @@ export function LessonDisplay({ lesson, timeline }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   display: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingTop: 6 },
