@@ -36,7 +36,6 @@ function SheetPanel({ isVisible, title, footer, onClose, onMountChange, children
   const windowHeight = useWindowDimensions().height;
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
-  useModalOverlay();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -139,6 +138,7 @@ export function BottomSheet({ isVisible, ...panelProps }) {
   const [isMounted, setIsMounted] = useState(isVisible);
   // The portal host renders its nodes as an array, where an unkeyed sheet would remount when another closes.
   const portalKey = useId();
+  useModalOverlay(isMounted);
   if (isVisible && !isMounted) setIsMounted(true);
   if (!isMounted) return null;
   return (

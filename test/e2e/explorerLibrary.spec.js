@@ -85,6 +85,20 @@ test('saves changes over the phrase that is open', async ({ page }) => {
   await expect(page.getByTestId('record-row')).toHaveText([/Mora.*7\sunits/]);
 });
 
+test('a tap on Clear right after Save does not clear the phrase', async ({ page }) => {
+  await appendTiles(page, [3]);
+  const clearBounds = await getButton(page, 'Clear').boundingBox();
+
+  await getButton(page, 'Save').evaluate(async (saveButton, { x, y, width, height }) => {
+    saveButton.click();
+    // React renders a tap in a microtask, and the next tap can be the next task.
+    await Promise.resolve();
+    document.elementFromPoint(x + width / 2, y + height / 2).click();
+  }, clearBounds);
+
+  expect(await readTileUnits(page)).toEqual([3]);
+});
+
 test('keeps the saved phrase when changes are saved as a new one', async ({ page }) => {
   await savePhrase(page, [3], 'Mora');
   await appendTiles(page, [4]);
