@@ -6,6 +6,11 @@ export function formatNadaiName(t, nadai) {
   return t(`music.nadais.${nadai}`);
 }
 
+/** Returns the name of `nadai` for use on its own. In Tamil the bare name is an adjective. */
+export function formatNadaiTitle(t, nadai) {
+  return t('music.nadaiTitle', { nadaiName: formatNadaiName(t, nadai) });
+}
+
 export function formatTalaName(t, talaId) {
   const { jati, family } = getTala({ talaId });
   if (!family) return t(`music.talas.${talaId}`);

@@ -12,6 +12,8 @@ const LATIN_PHRASE = /\p{Script=Latin}[\p{Script=Latin}\d_]*([ -]\p{Script=Latin
 const UNTRANSLATED_PHRASES = [
   // The tempo unit and pitch names.
   ...['BPM', 'C', 'G'],
+  // Hand sizes: the short Tamil words for them are the names of fingers.
+  ...['S', 'M', 'L'],
   // Phrase text takes its settings in English.
   ...['Name', 'Tala', 'Nadai', 'Tempo', 'Adi', 'Misra Chapu', 'Khanda Ata'],
   // Products, authors and licenses.

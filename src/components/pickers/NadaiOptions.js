@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GATI_NADAIS, SPARSE_NADAIS } from '../../constants/music';
 import { colors, radii } from '../../constants/theme';
 import { useTranslator } from '../../hooks/useTranslator';
-import { formatNadaiName } from '../../lib/labels';
+import { formatNadaiTitle } from '../../lib/labels';
 import { listIntegers } from '../../lib/numbers';
 import { SectionLabel } from '../SectionLabel';
 import { OptionRow } from './OptionRow';
@@ -13,7 +13,7 @@ export function NadaiOptions({ nadai: selectedNadai, onChange }) {
   const renderOption = (nadai) => (
     <OptionRow
       key={nadai}
-      title={formatNadaiName(t, nadai)}
+      title={formatNadaiTitle(t, nadai)}
       detail={t('music.pulsesPerBeat', { pulseCount: nadai })}
       isSelected={nadai === selectedNadai}
       onPress={() => onChange(nadai)}

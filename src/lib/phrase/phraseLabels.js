@@ -20,10 +20,15 @@ function findGreatestCommonDivisor(first, second) {
   return second === 0 ? first : findGreatestCommonDivisor(second, first % second);
 }
 
+/** Returns the part of a fraction below 1, in lowest terms: "3/4" for 30/8. */
+function formatFractionalPart(numerator, denominator) {
+  const divisor = findGreatestCommonDivisor(numerator, denominator);
+  return `${(numerator % denominator) / divisor}/${denominator / divisor}`;
+}
+
 /** Returns a fraction that is not whole as a mixed number, such as "3¾" or "6+3/16". */
 function formatMixedNumber(numerator, denominator) {
-  const divisor = findGreatestCommonDivisor(numerator, denominator);
-  const fraction = `${(numerator % denominator) / divisor}/${denominator / divisor}`;
+  const fraction = formatFractionalPart(numerator, denominator);
   const wholePart = Math.floor(numerator / denominator) || '';
   if (FRACTION_GLYPHS[fraction]) return `${wholePart}${FRACTION_GLYPHS[fraction]}`;
   // With a space, "6 3/16" reads as 63/16 in small type.
@@ -35,6 +40,11 @@ function formatDuration(t, unit, numerator, denominator) {
   const count = numerator / denominator;
   if (Number.isInteger(count)) return t(`music.${unit}Count`, { count });
   if (count === 0.5) return t(`explorer.span.${unit}.half`);
+  // The beats beside it are exact, and "2+69/145 cycles" is hard to read.
+  const hasGlyph = formatFractionalPart(numerator, denominator) in FRACTION_GLYPHS;
+  if (unit === 'cycle' && count > 1 && !hasGlyph) {
+    return t('explorer.span.cycle.over', { count: Math.floor(count) });
+  }
   const number = formatMixedNumber(numerator, denominator);
   return t(`explorer.span.${unit}.${count < 1 ? 'fraction' : 'mixed'}`, { number });
 }

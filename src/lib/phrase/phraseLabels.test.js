@@ -8,6 +8,8 @@ test.each([
   ['5 | 5 | 5 | (1)', 'half a cycle · 4 beats'],
   ['8 x4', '1 cycle · 8 beats'],
   ['8 x6', '1½ cycles · 12 beats'],
+  ['5 x7', 'over 1 cycle · 8¾ beats'],
+  ['9 x8 | 1', 'over 2 cycles · 18¼ beats'],
   ['5 x3', '15/32 of a cycle · 3¾ beats'],
   ['4 | @5 2', '7/40 of a cycle · 1+2/5 beats'],
 ])('gives the span of "%s" as "%s"', (text, expectedSpan) => {

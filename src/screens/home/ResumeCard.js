@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useOpenLesson } from '../../hooks/useOpenLesson';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useTranslator } from '../../hooks/useTranslator';
-import { formatNadaiName, formatTalaName, joinLabels } from '../../lib/labels';
+import { formatNadaiTitle, formatTalaName, joinLabels } from '../../lib/labels';
 import { formatLessonGroup, formatLessonTitle } from '../../lib/lessons/lessonLabels';
 import { formatConfigSummary } from '../../lib/setupLabels';
 import { getPhraseSyllables } from '../../lib/syllables';
@@ -44,7 +44,7 @@ const PracticeCard = memo(function PracticeCard() {
     <SetupCard
       caption={t('home.lastPractice')}
       title={formatTalaName(t, talaId)}
-      detail={joinLabels(formatNadaiName(t, nadai), t('playback.tempoValue', { tempoBpm }))}
+      detail={joinLabels(formatNadaiTitle(t, nadai), t('playback.tempoValue', { tempoBpm }))}
       talaId={talaId}
       syllables={getPhraseSyllables(phraseLength)}
       buttonTitle={t('home.resume')}
