@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   stepper: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
-  value: { minWidth: 72, flexShrink: 1, paddingHorizontal: spacing.xs },
+  value: { minWidth: 72, flexShrink: 1 },
 });

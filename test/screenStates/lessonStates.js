@@ -29,6 +29,7 @@ export const LESSON_STATES = {
   'lesson-first': defineLessonState(1),
   'lesson-hands-card': defineCardState(13, 1),
   'lesson-words-card': defineCardState(9, 0),
+  'lesson-speeds-card': defineCardState(16, 0),
   'lesson-gap-card': defineCardState(8, 2),
   'lesson-equation-card': defineCardState(14, 2),
   'lesson-goal-card': defineCardState(3, 4),

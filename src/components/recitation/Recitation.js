@@ -30,12 +30,14 @@ export const Recitation = memo(function Recitation({ syllables, audibleCount, is
   return (
     <View style={styles.recitation}>
       <CurrentSyllable playhead={playhead} stoppedSyllable={syllables[0]} />
-      <PhraseLine
-        syllables={syllables}
-        audibleCount={audibleCount}
-        playhead={playhead}
-        variant={isShort ? 'value' : 'control'}
-      />
+      {syllables.length > 1 && (
+        <PhraseLine
+          syllables={syllables}
+          audibleCount={audibleCount}
+          playhead={playhead}
+          variant={isShort ? 'value' : 'control'}
+        />
+      )}
     </View>
   );
 });

@@ -81,7 +81,7 @@ export const PhraseHeading = memo(function PhraseHeading({ onOpenSheet }) {
 
 const styles = StyleSheet.create({
   // Extends into the top padding of the heading's touch targets.
-  name: { marginTop: 10, marginBottom: -6, marginHorizontal: spacing.md },
+  name: { marginTop: 10, marginBottom: -3, marginHorizontal: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center' },
   setup: {
     flex: 1,

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useTranslator } from '../../hooks/useTranslator';
 import { calculateFacts } from '../../lib/lessons/facts';
 import { isLessonDone } from '../../lib/lessons/progress';
@@ -45,6 +46,8 @@ function GoalPanel({ lessonId, children }) {
 /** The text and picture of one `card` of `lesson`, `width` points wide. */
 export const LessonCard = memo(function LessonCard({ lesson, timeline, card, width }) {
   const t = useTranslator();
+  // In large text a card is taller than the screen, and a centred picture can be out of view.
+  const justifyContent = useFontScale() > 1 ? 'flex-start' : 'center';
   const text = (
     <Trans
       t={t}
@@ -58,7 +61,7 @@ export const LessonCard = memo(function LessonCard({ lesson, timeline, card, wid
     <>
       <AppText color={colors.bodyText}>{text}</AppText>
       {card.picture && (
-        <View style={styles.picture}>
+        <View style={[styles.picture, { justifyContent }]}>
           <CardPicture lesson={lesson} picture={card.picture} width={width} />
         </View>
       )}
@@ -67,7 +70,7 @@ export const LessonCard = memo(function LessonCard({ lesson, timeline, card, wid
 });
 
 const styles = StyleSheet.create({
-  picture: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.sm },
+  picture: { flexGrow: 1, paddingTop: spacing.sm },
   goal: {
     flexGrow: 1,
     alignItems: 'center',

@@ -15,15 +15,19 @@ const TEXT_SIZES = [
 const CHARACTER_WIDTHS = { en: 8, ta: 9.5, hi: 6 };
 
 /** The frame is two pulses wide, so that its text never wraps. Text wider than its pulse is condensed. */
-function getSyllableFrame(textWidth, index, pulseWidth) {
+function getSyllableFrame(textWidth, centerX, pulseWidth) {
   const scaleX = Math.min(1, pulseWidth / textWidth);
-  return { left: (index - 0.5) * pulseWidth, width: 2 * pulseWidth, transform: [{ scaleX }] };
+  return { left: centerX - pulseWidth, width: 2 * pulseWidth, transform: [{ scaleX }] };
 }
 
-/** One group of `syllables`, each `pulseWidth` wide, in the colour of `groupRole`. */
+/**
+ * One group of `syllables`, each `pulseWidth` wide, in the colour of `groupRole`. A syllable is
+ * centred `textOffset` points after the start of its pulse.
+ */
 export function PhraseBlock({
   syllables,
   pulseWidth,
+  textOffset = pulseWidth / 2,
   groupRole = 'statement',
   hasAccent = true,
   isAudible = false,
@@ -52,7 +56,11 @@ export function PhraseBlock({
             maxFontSizeMultiplier={1}
             style={[
               styles.syllable,
-              getSyllableFrame(text.length * characterWidth, index, pulseWidth),
+              getSyllableFrame(
+                text.length * characterWidth,
+                index * pulseWidth + textOffset,
+                pulseWidth,
+              ),
             ]}
           >
             {text}

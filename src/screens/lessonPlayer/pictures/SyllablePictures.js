@@ -15,6 +15,8 @@ import { Figure, FigureBracket, FigureCaption } from './Figure';
 const MAX_PULSE_WIDTH = 64;
 const ROW_TITLE_WIDTH = 68;
 const ROW_HEIGHT = 24;
+// Keeps each syllable near its onset, so that simultaneous syllables align between rows.
+const MAX_ROW_TEXT_OFFSET = 16;
 
 /** Returns the syllables of `beatCount` beats of `timeline` from the index `startBeat`. */
 function listSyllables(timeline, startBeat, beatCount) {
@@ -72,6 +74,7 @@ export function WordsPicture({ timeline, wordLengths, width }) {
 function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width, children }) {
   const t = useTranslator();
   const syllables = groups.flat().slice(0, pulsesPerBeat);
+  const pulseWidth = (width - ROW_TITLE_WIDTH) / pulsesPerBeat;
   return (
     <Figure label={`${title}: ${formatSyllables(t, syllables)}`} style={[styles.row, { width }]}>
       <FigureCaption align="left" color={titleColor} style={styles.rowTitle}>
@@ -82,7 +85,8 @@ function BeatRow({ title, titleColor, groups, groupRole, pulsesPerBeat, width, c
           key={index}
           syllables={group}
           groupRole={groupRole}
-          pulseWidth={(width - ROW_TITLE_WIDTH) / pulsesPerBeat}
+          pulseWidth={pulseWidth}
+          textOffset={Math.min(MAX_ROW_TEXT_OFFSET, pulseWidth / 2)}
           style={styles.rowBlock}
         />
       ))}

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { spacing } from '../../../constants/theme';
+import { colors, spacing } from '../../../constants/theme';
 import { useTranslator } from '../../../hooks/useTranslator';
 import { TURN_CYCLE_COUNTS } from '../../../lib/trainer/trainerOptions';
 import { useTrainerOption } from './useTrainerOption';
@@ -11,6 +12,9 @@ export function ListenAndRepeatFields() {
   const [option, changeOption] = useTrainerOption('listenAndRepeat');
   return (
     <>
+      <AppText aria-hidden variant="secondary" color={colors.bodyText}>
+        {t('trainer.listenAndRepeat.turnLength')}
+      </AppText>
       <SegmentedControl
         label={t('trainer.listenAndRepeat.turnLength')}
         options={TURN_CYCLE_COUNTS.map((count) => ({
